@@ -1,0 +1,15 @@
+const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
+
+/** Raises AsyncStorage's 6 MB database limit on Android. */
+function withAsyncStorageSize(config, { sizeInMegabytes }) {
+  return withGradleProperties(config, (modConfig) => {
+    modConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      modConfig.modResults,
+      'AsyncStorage_db_size_in_MB',
+      String(sizeInMegabytes),
+    );
+    return modConfig;
+  });
+}
+
+module.exports = { withAsyncStorageSize };
