@@ -1,0 +1,98 @@
+import { appendToMap, MIN_STEM_LENGTH, SENTENCE_END } from './indexText';
+
+const NO_ITEMS = [];
+
+function matchesWord({ text, isStem }, word = '') {
+  return isStem ? word.startsWith(text) : word === text;
+}
+
+/**
+ * Returns `findMatches(pattern)` for a result of indexText. A match is `{start, end, pattern}` in word
+ * indexes, `end` exclusive. Gaps are bounded, so the work is linear in the number of words.
+ */
+export function createPatternMatcher({ words, clauseBreaks, lineBreaks, indexesByWord, indexesByPrefix }) {
+  const occurrencesByTerm = new Map();
+
+  function addPhraseOccurrences(occurrences, phrase) {
+    const { text, isStem } = phrase[0];
+    const starts = isStem ? indexesByPrefix.get(text.slice(0, MIN_STEM_LENGTH)) : indexesByWord.get(text);
+    if (!starts) return;
+    for (const start of starts) {
+      let length = 0;
+      while (length < phrase.length && matchesWord(phrase[length], words[start + length])) length += 1;
+      if (length === phrase.length) appendToMap(occurrences, start, start + length);
+    }
+  }
+
+  /** Returns a map from each start index of `term` to its end indexes. */
+  function findOccurrences(term) {
+    if (occurrencesByTerm.has(term)) return occurrencesByTerm.get(term);
+    const { phrases, classTerms, matchesClauseEnd } = term.parse();
+    const occurrences = new Map();
+    for (const phrase of phrases) addPhraseOccurrences(occurrences, phrase);
+    for (const classTerm of classTerms) {
+      findOccurrences(classTerm).forEach((ends, start) => {
+        for (const end of ends) appendToMap(occurrences, start, end);
+      });
+    }
+    if (matchesClauseEnd) clauseBreaks.forEach((index) => appendToMap(occurrences, index, index));
+    occurrencesByTerm.set(term, occurrences);
+    return occurrences;
+  }
+
+  function listGapEnds(start, maxLength, negations) {
+    const ends = [start];
+    for (let index = start; index < start + maxLength; index += 1) {
+      const isLineEdge = lineBreaks.has(index) || lineBreaks.has(index + 1);
+      if (words[index] === SENTENCE_END || isLineEdge || negations.has(index)) break;
+      ends.push(index + 1);
+    }
+    return ends;
+  }
+
+  function listStepEnds(step, index) {
+    const occurrences = findOccurrences(step.term);
+    if (step.type === 'gap') return listGapEnds(index, step.maxLength, occurrences);
+    if (step.type === 'exclusion')
+      return occurrences.has(index) && !clauseBreaks.has(index) ? NO_ITEMS : [index];
+    const ends = occurrences.get(index) ?? NO_ITEMS;
+    return step.type === 'optional' ? [...ends, index] : ends;
+  }
+
+  /** Returns the end of the first match of `steps` from `stepIndex` on at word `index`, or null. */
+  function matchSteps(steps, stepIndex, index) {
+    if (stepIndex === steps.length) return index;
+    for (const stepEnd of listStepEnds(steps[stepIndex], index)) {
+      const end = matchSteps(steps, stepIndex + 1, stepEnd);
+      if (end !== null) return end;
+    }
+    return null;
+  }
+
+  function isPrecededBy(term, index) {
+    return (
+      !clauseBreaks.has(index) &&
+      findOccurrences(term)
+        .get(index - 1)
+        ?.includes(index)
+    );
+  }
+
+  return function findMatches(pattern) {
+    const { excludedPrefix, firstTerm, steps } = pattern;
+    const firstOccurrences = findOccurrences(firstTerm);
+    if (firstOccurrences.size === 0) return NO_ITEMS;
+    if (steps.some(({ type, term }) => type === 'required' && findOccurrences(term).size === 0))
+      return NO_ITEMS;
+
+    const matches = [];
+    firstOccurrences.forEach((firstEnds, start) => {
+      if (excludedPrefix && isPrecededBy(excludedPrefix, start)) return;
+      for (const firstEnd of firstEnds) {
+        const end = matchSteps(steps, 0, firstEnd);
+        if (end !== null) matches.push({ start, end, pattern });
+      }
+    });
+    return matches;
+  };
+}
