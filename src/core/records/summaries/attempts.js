@@ -1,0 +1,3 @@
+export function summarizeAttempt({ area, state, total, completedAt }) {
+  return { area, state, total, completedAt };
+}

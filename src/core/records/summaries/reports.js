@@ -1,0 +1,3 @@
+export function summarizeReport({ score, band, dominantPattern }) {
+  return { score, band, dominantPattern };
+}

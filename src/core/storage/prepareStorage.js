@@ -1,0 +1,41 @@
+import { BILLING_STORAGE_KEY } from '../billing/plans';
+import { forgetSyncCodes, queueCloudDeletion } from '../sync/credentials';
+import { SECURE_KEYS } from './secureKeys';
+
+const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION_KEY = 'schemaVersion';
+const DELETION_MARKER_KEY = 'deletionInProgress';
+
+/** Sync clears its own key, as it must keep the secrets of cloud copies that await deletion. */
+function removeSecureItems(secureStorage) {
+  const keys = Object.values(SECURE_KEYS).filter((key) => key !== SECURE_KEYS.syncCredentials);
+  return Promise.all(keys.map((key) => secureStorage.removeItem(key)));
+}
+
+/** Removes everything but Billing's state. Safe to run again after an interruption. */
+export async function eraseDevice({ storage, secureStorage, notifications, fileCache }) {
+  // A full disk can refuse the marker, and must not prevent the deletion.
+  await Promise.allSettled([storage.setItem(DELETION_MARKER_KEY, 'true')]);
+  const keys = await storage.getAllKeys();
+  await storage.multiRemove(keys.filter((key) => key !== BILLING_STORAGE_KEY && key !== DELETION_MARKER_KEY));
+  await queueCloudDeletion(secureStorage);
+  await Promise.all([removeSecureItems(secureStorage), notifications.cancelAll(), fileCache.clear()]);
+  await storage.multiRemove([DELETION_MARKER_KEY]);
+}
+
+/** Runs before anything else reads storage: finishes an interrupted deletion and checks the schema version. */
+export async function prepareStorage(services) {
+  const { storage, secureStorage } = services;
+  const values = new Map(await storage.multiGet([DELETION_MARKER_KEY, SCHEMA_VERSION_KEY]));
+  const isDeletionPending = Boolean(values.get(DELETION_MARKER_KEY));
+  const storedVersion = values.get(SCHEMA_VERSION_KEY);
+
+  if (isDeletionPending) await eraseDevice(services);
+  if (isDeletionPending || !storedVersion) {
+    // On iOS, SecureStore values survive an uninstall.
+    await Promise.all([removeSecureItems(secureStorage), forgetSyncCodes(secureStorage)]);
+    await storage.setItem(SCHEMA_VERSION_KEY, String(SCHEMA_VERSION));
+  } else if (Number(storedVersion) > SCHEMA_VERSION) {
+    throw new Error(`Stored schemaVersion ${storedVersion} is newer than the supported ${SCHEMA_VERSION}`);
+  }
+}

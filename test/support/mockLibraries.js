@@ -1,0 +1,28 @@
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+require('@shopify/react-native-skia/jestSetup.js');
+
+// The shipped mock never reports a dismissal, which Sheet waits for before it unmounts its content.
+jest.mock('@gorhom/bottom-sheet', () => {
+  const shippedMock = require('@gorhom/bottom-sheet/mock');
+  class BottomSheetModal extends shippedMock.BottomSheetModal {
+    dismiss() {
+      this.props.onDismiss();
+    }
+  }
+  return { ...shippedMock, BottomSheetModal };
+});
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const createMeasurement = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: createMeasurement(844),
+    measureFirstChildLayout: createMeasurement(844),
+    measureItemLayout: createMeasurement(64),
+  };
+});
