@@ -1,0 +1,4 @@
+// Metro resolves startApp.web.js for the browser and startApp.js for phones.
+import { startApp } from './startApp';
+
+startApp();
