@@ -24,9 +24,14 @@ function parseWord(source) {
   return { text, isStem };
 }
 
+function expandUmlauts(source) {
+  return expandGroups(source.replace(/[äöü]/g, (umlaut) => UMLAUT_SPELLINGS[umlaut]));
+}
+
 function parsePhrases(alternative) {
-  const source = alternative.replace(/[äöü]/g, (umlaut) => UMLAUT_SPELLINGS[umlaut]);
-  return expandGroups(source).map((phrase) => phrase.split('_').map(parseWord));
+  return expandGroups(alternative)
+    .flatMap(expandUmlauts)
+    .map((phrase) => phrase.split('_').map(parseWord));
 }
 
 /**

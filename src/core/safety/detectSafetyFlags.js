@@ -1,7 +1,7 @@
 import { createPatternCompiler } from './compilePatterns';
 import { indexText } from './indexText';
 import { createPatternMatcher } from './matchPatterns';
-import { PHRASE_LISTS } from './phrases';
+import { PHRASE_LISTS, SHARED_CLASSES } from './phrases';
 
 const RULE_NAMES = ['selfHarm', 'finalityCues', 'despairCues', 'threat', 'exceptions'];
 const MAX_CUE_DISTANCE_IN_WORDS = 60;
@@ -11,7 +11,7 @@ let compiledRules;
 function compileRules() {
   const rules = Object.fromEntries(RULE_NAMES.map((ruleName) => [ruleName, []]));
   for (const phraseList of Object.values(PHRASE_LISTS)) {
-    const compilePattern = createPatternCompiler(phraseList.classes);
+    const compilePattern = createPatternCompiler({ ...SHARED_CLASSES, ...phraseList.classes });
     for (const ruleName of RULE_NAMES) rules[ruleName].push(...phraseList[ruleName].map(compilePattern));
   }
   return rules;

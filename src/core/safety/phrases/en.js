@@ -23,7 +23,7 @@ export default {
     dead: 'dead|gone|died|(wasnt|werent|not)_(here|around|alive)|without_me|didnt_exist|disappeared',
     intimate: 'nudes|sex_(tape|video)*|(naked|nude|intimate|private|explicit)_(photo|pic|video|image)*',
     weapon: 'gun|knife|pistol|rifle|shotgun|bat|machete|hammer',
-    game: 'fortnite|minecraft|warzone|valorant|cod|fifa|mario|chess|paintball|laser_tag|among_us|respawn*|(next|this)_(round|match|game)|in_game|in_the_game|lobby|xbox|playstation|tennis|monopoly',
+    game: '@gameTitle|cod|chess|(next|this)_(round|match|game)|in_game|in_the_game|lobby',
   },
   selfHarm: [
     // Explicit wording and slang
