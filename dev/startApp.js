@@ -2,8 +2,10 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { App } from '../src/App';
 import { createNativeServices } from '../src/services/createNativeServices';
-import { getServiceConfig } from './environment';
+import { getAiStubUrl, getServiceConfig } from './environment';
 import { createFakeBilling } from './fakes/createFakeBilling';
+import { createCommonControls } from './panel/createCommonControls';
+import { DevPanel } from './panel/DevPanel';
 
 export function startApp() {
   const { hostname } = new URL(`http://${Constants.expoConfig.hostUri}`);
@@ -11,5 +13,11 @@ export function startApp() {
   const services = { ...nativeServices, billing: createFakeBilling({ storage: nativeServices.storage }) };
   globalThis.evensayDev = { services };
 
-  registerRootComponent(() => <App services={services} />);
+  const aiStubUrl = getAiStubUrl(hostname);
+  const controls = createCommonControls({ billing: services.billing, aiStubUrl });
+  registerRootComponent(() => (
+    <DevPanel controls={controls} usesAiStub={aiStubUrl !== null}>
+      <App services={services} />
+    </DevPanel>
+  ));
 }

@@ -2,7 +2,10 @@ import { registerRootComponent } from 'expo';
 import { createBrowserServices } from './browser/createBrowserServices';
 import { loadCanvasKit } from './browser/loadCanvasKit';
 import { seedStorage } from './browser/seedStorage';
-import { getServiceConfig } from './environment';
+import { getAiStubUrl, getServiceConfig } from './environment';
+import { createBrowserControls } from './panel/createBrowserControls';
+import { createCommonControls } from './panel/createCommonControls';
+import { DevPanel } from './panel/DevPanel';
 
 export async function startApp() {
   // The Playwright harness exposes this function to seed and configure the fakes before the first render.
@@ -19,5 +22,17 @@ export async function startApp() {
 
   // Skia reads globalThis.CanvasKit when its module is evaluated.
   const { App } = require('../src/App');
-  registerRootComponent(() => <App services={services} />);
+  const app = <App services={services} />;
+  if (isTest) return registerRootComponent(() => app);
+
+  const aiStubUrl = getAiStubUrl(hostname);
+  const controls = [
+    ...createCommonControls({ billing: services.billing, aiStubUrl }),
+    ...createBrowserControls(services),
+  ];
+  registerRootComponent(() => (
+    <DevPanel controls={controls} usesAiStub={aiStubUrl !== null}>
+      {app}
+    </DevPanel>
+  ));
 }

@@ -1,8 +1,4 @@
-function formatInputDate(date) {
-  if (!date) return undefined;
-  const padNumber = (number, length) => String(number).padStart(length, '0');
-  return `${padNumber(date.getFullYear(), 4)}-${padNumber(date.getMonth() + 1, 2)}-${padNumber(date.getDate(), 2)}`;
-}
+import { fromLocalDateKey, toLocalDateKey } from '../../src/core/utilities/localDate';
 
 const INPUT_STYLE = {
   boxSizing: 'border-box',
@@ -19,8 +15,7 @@ export function DateInput(props) {
   const { value, minimumDate, maximumDate, onChange, accessibilityLabel, language } = props;
 
   function handleChange({ target }) {
-    // A date-time string without an offset is parsed in the local time zone.
-    if (target.validity.valid) onChange(new Date(`${target.value}T12:00`));
+    if (target.validity.valid) onChange(fromLocalDateKey(target.value));
   }
 
   return (
@@ -29,9 +24,9 @@ export function DateInput(props) {
       required
       aria-label={accessibilityLabel}
       lang={language}
-      value={formatInputDate(value)}
-      min={formatInputDate(minimumDate)}
-      max={formatInputDate(maximumDate)}
+      value={toLocalDateKey(value)}
+      min={minimumDate && toLocalDateKey(minimumDate)}
+      max={maximumDate && toLocalDateKey(maximumDate)}
       onChange={handleChange}
       style={{ ...INPUT_STYLE, colorScheme: props.colorScheme, accentColor: props.accentColor }}
     />

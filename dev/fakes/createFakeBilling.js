@@ -1,5 +1,5 @@
 import { BILLING_STORAGE_KEY, MONTHLY_PLAN_ID, TRIAL_DURATION_MS } from '../../src/core/billing/plans';
-import { createEmitter } from './createEmitter';
+import { createEmitter } from '../../src/core/utilities/createEmitter';
 import { createResultQueue } from './createResultQueue';
 
 const SUBSCRIPTION_DURATION_MS = 30 * 24 * 60 * 60 * 1000;

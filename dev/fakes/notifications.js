@@ -1,4 +1,4 @@
-import { createEmitter } from './createEmitter';
+import { createEmitter } from '../../src/core/utilities/createEmitter';
 
 export function createFakeNotifications() {
   const { subscribe, emit } = createEmitter();
