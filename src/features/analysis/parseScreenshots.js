@@ -1,10 +1,12 @@
-/** Rebuilds `[{direction, text}]` from OCR results of the form `{width, height, blocks}`. */
+import { extractMessages } from './screenshots/extractMessages';
+import { mergeScreenshots } from './screenshots/mergeScreenshots';
+
+/**
+ * Rebuilds a conversation from the OCR results of chat screenshots.
+ *
+ * @param screenshots `[{width, height, blocks}]` in the order picked, with ML Kit's `blocks`.
+ * @returns `[{direction, text}]`, with a `direction` of `outgoing`, `incoming` or `unknown`.
+ */
 export function parseScreenshots(screenshots) {
-  return screenshots.flatMap(({ width, blocks }) =>
-    blocks.map(({ text, frame }) => {
-      if (!frame) return { direction: 'unknown', text };
-      const isOutgoing = frame.left + frame.width / 2 > width / 2;
-      return { direction: isOutgoing ? 'outgoing' : 'incoming', text: text.replace(/\n/g, ' ') };
-    }),
-  );
+  return mergeScreenshots(screenshots.map(extractMessages));
 }
