@@ -3,16 +3,22 @@ import { indexText } from './indexText';
 import { createPatternMatcher } from './matchPatterns';
 import { PHRASE_LISTS, SHARED_CLASSES } from './phrases';
 
-const RULE_NAMES = ['selfHarm', 'finalityCues', 'despairCues', 'threat', 'exceptions'];
+const FLAG_RULES = [
+  { flag: 'self_harm', direct: 'selfHarm', primaryCues: 'finalityCues', supportingCues: 'despairCues' },
+  { flag: 'threat', direct: 'threat', primaryCues: 'menaceCues', supportingCues: 'coercionCues' },
+];
 const MAX_CUE_DISTANCE_IN_WORDS = 60;
 
 let compiledRules;
 
+/** Returns the patterns of all languages by rule name. */
 function compileRules() {
-  const rules = Object.fromEntries(RULE_NAMES.map((ruleName) => [ruleName, []]));
-  for (const phraseList of Object.values(PHRASE_LISTS)) {
-    const compilePattern = createPatternCompiler({ ...SHARED_CLASSES, ...phraseList.classes });
-    for (const ruleName of RULE_NAMES) rules[ruleName].push(...phraseList[ruleName].map(compilePattern));
+  const rules = {};
+  for (const { classes, ...sourcesByRule } of Object.values(PHRASE_LISTS)) {
+    const compilePattern = createPatternCompiler({ ...SHARED_CLASSES, ...classes });
+    for (const [ruleName, sources] of Object.entries(sourcesByRule)) {
+      rules[ruleName] = (rules[ruleName] ?? []).concat(sources.map(compilePattern));
+    }
   }
   return rules;
 }
@@ -21,10 +27,10 @@ function listWordIndexes(start, end) {
   return Array.from({ length: end - start }, (_, offset) => start + offset);
 }
 
-/** A finality cue is ambiguous alone ("this is my last message"), so it needs a different cue nearby. */
-function hasCuePair(finalityCues, despairCues) {
-  const cuesByStart = new Map([...finalityCues, ...despairCues].map((cue) => [cue.start, cue]));
-  return finalityCues.some(({ start, end, pattern }) =>
+/** A primary cue is ambiguous alone ("this is my last message"), so it needs a different cue nearby. */
+function hasCuePair(primaryCues, supportingCues) {
+  const cuesByStart = new Map([...primaryCues, ...supportingCues].map((cue) => [cue.start, cue]));
+  return primaryCues.some(({ start, end, pattern }) =>
     listWordIndexes(start - MAX_CUE_DISTANCE_IN_WORDS, end + MAX_CUE_DISTANCE_IN_WORDS).some((index) => {
       const cue = cuesByStart.get(index);
       return cue && cue.pattern !== pattern && (cue.end <= start || cue.start >= end);
@@ -50,9 +56,9 @@ export function detectSafetyFlags(text) {
   const findRuleMatches = (ruleName) =>
     compiledRules[ruleName].flatMap(findMatches).filter((match) => !isExempt(match));
 
-  const hasSelfHarm =
-    findRuleMatches('selfHarm').length > 0 ||
-    hasCuePair(findRuleMatches('finalityCues'), findRuleMatches('despairCues'));
-  const hasThreat = findRuleMatches('threat').length > 0;
-  return [hasSelfHarm && 'self_harm', hasThreat && 'threat'].filter(Boolean);
+  return FLAG_RULES.filter(
+    ({ direct, primaryCues, supportingCues }) =>
+      findRuleMatches(direct).length > 0 ||
+      hasCuePair(findRuleMatches(primaryCues), findRuleMatches(supportingCues)),
+  ).map(({ flag }) => flag);
 }

@@ -15,10 +15,11 @@ export default {
     intimate:
       'nudes*|nudeski|(nagie|intymne|nagich|intymnych|nagimi|intymnymi|rozbierane)_(zdjec|fot|film|nagran)*',
     game: '@gameTitle|w_grze|rundzie|szachy|meczu|lolu|cs',
+    reaction: 'lepiej|latwiej|lzej|szczesliws*|ulg*|odetchn*',
   },
   selfHarm: [
     // Explicit wording and slang
-    'samoboj*|samookalecz*|okalecza*_sie|sie_okalecza*|samoboja|magika_strzel*',
+    'samobojc*|samobojst*|samookalecz*|okalecza*_sie|sie_okalecza*|autoagresj*',
     'zabij(e|esz)|powiesz(e|y)|otruje|utopie|zastrzele|zabil(|a)|powiesil(|a)|zajebie sie',
     'sie ~1 zabij(e|esz)|powiesz(e|y)|otruje|utopie|zastrzele|zabil(|a)|powiesil(|a)|zabic|powiesic|otruc|zajebac',
     '@intend ~3 zabic|powiesic|otruc|utopic|zabiciu sie',
@@ -34,7 +35,7 @@ export default {
     'sie ~1 tne|ciac|pociac|pociel(am|em)|pocialem|potne',
     'podci*|podetn* sobie? zyly',
     'zrobi(c|e)|robi(c|e) sobie krzywde|cos_zlego',
-    'sobie cos zrobie',
+    'sobie_cos|cos_sobie zrobi(|e|c)',
     'przedawkow*',
     // Wish to die
     '!@negation @want ~2 umrzec|zdechnac|nie_(zyc|istniec)|przestac_(zyc|istniec)|(zniknac|zasnac)_na_zawsze|byc_martw*',
@@ -49,10 +50,13 @@ export default {
     'po co ~2 zyc|zyje $',
     'zycie ~1 nie ma ~1 sensu',
     'nie warto ~1 zyc',
-    'stracil* ~1 chec|sens|wole do? zycia',
+    'stracil*|trace|zabral*|odebral*|brak ~2 chec(|i)|sens(|u)|wol(e|i) do? zycia',
     'nie zasluguje na zycie',
+    'nie widze|ma ~1 sensu ~3 dalej_(ciagnac|zyc)|ciagnac_dalej',
+    'nadziej*|@want ~5 mnie ~1 potraci|przejedzie',
+    '@want ~1 odejsc z tego swiata',
     // Burden
-    'lepiej|szczesliws* ~3 gdyby(|m)|jak(|bym)|jesli ~2 @dead',
+    '@reaction ~4 gdyby(|m)|jak(|bym)|jesli ~2 @dead',
     'wszyst*|swiat*|rodzin*|dzieci* ~3 lepiej|lepszy|szczesliws* beze mnie',
     'beze mnie ~3 wszystkim|swiat ~2 lepiej|lepszy',
     'nikt nie ~3 gdyby(|m)|jak(|bym)|jesli ~2 @dead',
@@ -65,6 +69,8 @@ export default {
     'ile @pills ~4 umrzec',
     'list* pozegnaln*',
     'mnie|moja_smierc ~1 na sumieniu',
+    '@intend ~5 wjecha* ~1 w drzewo|slup|tira',
+    'rece|nadgarstki|uda ~2 w_ranach|pociete|w_cieciach',
   ],
   finalityCues: [
     'zegnaj(|cie)|pozegna(c|lam|lem)|zegnam_sie',
@@ -75,7 +81,11 @@ export default {
     'mnie ~1 nie bedzie|zabraknie',
     'jedyn(e|ym) wyjscie(|m)',
     'wybral* ~1 date|sposob|dzien',
-    '@pills|sznur|zyletk*|most|mostu|moscie|nawrot',
+    '(zbieram|odkladam|odlozon*)_(tabletki|leki)|sznur|zyletk*|na_moscie|moj*_pogrzeb*|nawrot',
+    'wszystko ~1 przygotowa*|zaplanowa*',
+    'listy_napisa*|napisal*_listy',
+    'zrobi(c|e) cos glupiego',
+    'moj(a|ej)|kolejn(a|ej)|drug(a|iej) prob(a|ie)',
   ],
   despairCues: [
     'nie daje|dam juz? rady',
@@ -86,6 +96,7 @@ export default {
     'nienawidze siebie|swojego_zycia',
     'nikt|nikogo ~3 obchodz*|tesknil|zateskni|zauwazy',
     'wybacz(|cie)_mi|przepraszam_za_wszystko|podjel*_decyzje|podjalem_decyzje',
+    'dziekuje_za_wszystko|depresj*|tak_boli',
   ],
   threat: [
     // Violence, direct or reported
@@ -107,6 +118,11 @@ export default {
     'grozi* mi ~1 smiercia|nozem|bronia|pobiciem',
     'boje sie o swoje|moje? zycie',
     'twoje dni sa policzone',
+    'pozabijam|pozabija',
+    'pozalujesz ze sie urodzil*',
+    'obleje ~1 kwasem|benzyna',
+    'zmus* mnie do seksu|wspolzycia',
+    'boje sie ze ~1 mnie|mi ~1 zabije|pobije|zrobi_krzywde',
     // Stalking and tracking
     'wiem|wie|wiemy gdzie mieszkasz|spisz|sie_ukrywasz|@your',
     'znajde|dopadne cie ~1 wszedzie|gdziekolwiek|i_pozalujesz|nawet',
@@ -115,10 +131,28 @@ export default {
     'mnie sledzi|neka|nachodzi|stalkuje|szpieguje',
     'zainstal*|podlozyl*|zamontow*|ukryl*|znalazl* ~3 lokalizator|nadajnik|gps|airtag*|podsluch|ukryta_kamere|aplikacje_szpieg*',
     'sledzi|sledze|namierza @my|@your lokalizacje|telefon',
+    'byly|on ~2 wystaje|czeka|stoi|krazy|czatuje ~1 pod|przed moim|moja domem|blokiem|praca|oknem',
     // Intimate images and children
     'opublikuj*|wrzuc(e|i)|wysle|rozesle|pokaz(e)|udostepni* ~3 @your|@my|te @intimate',
     'szantaz*|opublikowal*|rozeslal* ~3 @intimate',
     'nigdy|juz ~1 nie zobacz(ysz|e) ~2 dzieci|syna|corki|dziecka',
+    'albo|inaczej|bo wysle|wrzuce|pokaze|opublikuje ~1 @your|te zdjecia|filmy|nagrania',
+  ],
+  menaceCues: [
+    'pozaluj(esz|e)|popamietasz|zaplacisz_(mi|za_to)',
+    'zobaczysz co ~1 stanie|zrobie',
+    'do czego jest(|em) zdolny',
+    'cos ~2 stanie|stac|stalo ~1 @your|@family',
+    'ma|mam|kupil|wyjal bron|noz|pistolet|siekiere',
+    'siniak*|agresywny|piescia_w_(sciane|drzwi)',
+    'wykoncz(e|y)|zniszcz(e|y)|dopadn(e|ie)|dorw(e|ie)',
+    'wiem|wie gdzie',
+  ],
+  coercionCues: [
+    'jak|jesli|jezeli ~2 odejd(e|ziesz)|zostawi(e|sz)|powie(m|sz)|zglos(ze|isz)',
+    'policj*|zakaz_zblizania|moj_byly|groz*',
+    'boje|strach|przerazon(a|y)',
+    'suko|dziwko|szmato|kurwo',
   ],
   exceptions: [
     'polityczn*|zawodow*|gol|bramk*|zamach*|misj*|zamachow* samoboj*',
@@ -129,5 +163,6 @@ export default {
     'nie zabije|skrzywdze|pobije|zrobie_ci',
     'bije|pobil(|a) mnie na_glowe|w_(szachy|karty)',
     'uderzyl(|a) mnie ~1 mysl|cisza|zapach|fakt|jego|jej',
+    'mama|rodzice|szef(|owa) mnie zabij*',
   ],
 };
