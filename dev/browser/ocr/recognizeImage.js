@@ -42,10 +42,15 @@ function toFrame({ x0, y0, x1, y1 }, scale) {
   return { left: unscale(x0), top: unscale(y0), width: unscale(x1 - x0), height: unscale(y1 - y0) };
 }
 
+/** Tesseract reads a sans-serif capital I as a vertical bar. */
+function restoreCapitalI(text) {
+  return text.replaceAll('|', 'I');
+}
+
 function toTextBlock(paragraph, scale) {
   const lines = paragraph.lines
     .filter(({ confidence, text }) => confidence >= MIN_LINE_CONFIDENCE && /[\p{L}\p{N}]/u.test(text))
-    .map(({ text, bbox }) => ({ text: text.trim(), frame: toFrame(bbox, scale) }));
+    .map(({ text, bbox }) => ({ text: restoreCapitalI(text.trim()), frame: toFrame(bbox, scale) }));
   return { text: lines.map(({ text }) => text).join('\n'), frame: toFrame(paragraph.bbox, scale), lines };
 }
 
