@@ -1,28 +1,17 @@
 const path = require('node:path');
 
 const { version } = require('./package.json');
+const { BLOCKED_PERMISSIONS } = require('./native/android/blockedPermissions');
 const english = require('./native/locales/en.json');
 const { withAndroidBackupRules } = require('./plugins/withAndroidBackupRules');
 const { withAndroidShortcuts } = require('./plugins/withAndroidShortcuts');
-const { withAsyncStorageSize } = require('./plugins/withAsyncStorageSize');
+const { withGradleProperty } = require('./plugins/withGradleProperty');
+const { withoutAndroidDebugLogs } = require('./plugins/withoutAndroidDebugLogs');
 const { withoutPushNotifications } = require('./plugins/withoutPushNotifications');
 
 const APPLICATION_ID = 'app.evensay.mobile';
 const LOCALE_TAGS = ['en', 'es', 'pt-BR', 'fr', 'de', 'it', 'pl'];
 const COLORS = { darkBackground: '#071427', lightBackground: '#F5F9FF', primary: '#0A55C8' };
-
-// Libraries merge these into the manifest. DETECT_SCREEN_CAPTURE must not be blocked:
-// expo-screen-capture registers its callback at launch, which throws without it on Android 14.
-const BLOCKED_ANDROID_PERMISSIONS = [
-  'android.permission.ACCESS_WIFI_STATE',
-  'android.permission.READ_EXTERNAL_STORAGE',
-  'android.permission.READ_MEDIA_IMAGES',
-  'android.permission.SYSTEM_ALERT_WINDOW',
-  'android.permission.WRITE_EXTERNAL_STORAGE',
-  'com.google.android.c2dm.permission.RECEIVE',
-  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
-  'com.google.android.gms.permission.AD_ID',
-];
 
 function loadLocale(localeTag) {
   const { permissions, shortcutLabels } = require(`./native/locales/${localeTag}.json`);
@@ -51,6 +40,7 @@ module.exports = function createAppConfig({ projectRoot }) {
       infoPlist: {
         ...english.permissions,
         CFBundleAllowMixedLocalizations: true,
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
         RCTAsyncStorageExcludeFromBackup: true,
       },
     },
@@ -64,7 +54,7 @@ module.exports = function createAppConfig({ projectRoot }) {
       },
       // The notification at the end of a timed practice needs an exact alarm.
       permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-      blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
+      blockedPermissions: BLOCKED_PERMISSIONS,
     },
     plugins: [
       // Mods run in reverse order of registration, so this must precede expo-notifications.
@@ -85,8 +75,10 @@ module.exports = function createAppConfig({ projectRoot }) {
         },
       ],
       withAndroidBackupRules,
+      withoutAndroidDebugLogs,
       [withAndroidShortcuts, { defaultLabels: english.shortcutLabels }],
-      [withAsyncStorageSize, { sizeInMegabytes: 256 }],
+      // AsyncStorage's default limit on Android is 6 MB.
+      [withGradleProperty, { name: 'AsyncStorage_db_size_in_MB', value: '256' }],
     ],
   };
 };

@@ -44,6 +44,9 @@ function queueRecognition({ language, onTranscript, onVolume, onEnd }, previousC
     await previousCompletion;
     const { availability, locale } = await getRecognitionSupport(language);
     if (availability !== 'available') return 'unavailable';
+    // iOS would prompt from within `start` and open the microphone after this session has ended.
+    const permission = await ExpoSpeechRecognitionModule.getMicrophonePermissionsAsync();
+    if (!permission.granted) return 'denied';
     if (isEndRequested) return null;
     session = startRecognitionSession({
       locale,

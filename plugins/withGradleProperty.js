@@ -1,15 +1,14 @@
 const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
 
-/** Raises AsyncStorage's 6 MB database limit on Android. */
-function withAsyncStorageSize(config, { sizeInMegabytes }) {
+function withGradleProperty(config, { name, value }) {
   return withGradleProperties(config, (modConfig) => {
     modConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
       modConfig.modResults,
-      'AsyncStorage_db_size_in_MB',
-      String(sizeInMegabytes),
+      name,
+      value,
     );
     return modConfig;
   });
 }
 
-module.exports = { withAsyncStorageSize };
+module.exports = { withGradleProperty };
