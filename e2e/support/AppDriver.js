@@ -77,8 +77,10 @@ class AppDriver {
     return this.page.getByRole('button', { name: this.t(key, options), exact: true });
   }
 
+  /** Ignores inactive screens, which stay in the DOM under `aria-hidden`. */
   getText(key, options) {
-    return this.page.getByText(this.t(key, options), { exact: true }).filter({ visible: true });
+    const exposedElements = this.page.locator(':visible:not([aria-hidden="true"] *)');
+    return this.page.getByText(this.t(key, options), { exact: true }).and(exposedElements);
   }
 
   openTab(name) {

@@ -7,8 +7,9 @@ const FRAME_INTERVAL_MS = 200;
 // A looping animation never settles, so the last frame is used.
 const MAX_FRAME_COUNT = 8;
 const FAILING_IMPACTS = ['serious', 'critical'];
-// This rule concerns keyboard scrolling in a browser and has no counterpart on a phone.
-const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];
+// These rules concern a browser's Tab key: React Navigation keeps inactive screens in the DOM under
+// aria-hidden, whereas a phone detaches them.
+const BROWSER_ONLY_RULES = ['aria-hidden-focus', 'scrollable-region-focusable'];
 
 /** Reanimated and Skia animate outside the Web Animations API, so consecutive frames are compared. */
 async function takeSettledScreenshot(page) {
