@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { enableScreens } from 'react-native-screens';
 import { createBrowserServices } from './browser/createBrowserServices';
 import { loadCanvasKit } from './browser/loadCanvasKit';
 import { seedStorage } from './browser/seedStorage';
@@ -20,6 +21,8 @@ export async function startApp() {
   globalThis.evensayDev = { services, seedStorage };
   await prepareEvensayTest?.();
 
+  // Detaches inactive screens, as on a phone. In a browser they otherwise stay focusable.
+  enableScreens();
   // Skia reads globalThis.CanvasKit when its module is evaluated.
   const { App } = require('../src/App');
   const app = <App services={services} />;

@@ -26,3 +26,16 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: createMeasurement(64),
   };
 });
+
+// With Reduce Motion, screen transitions end at once instead of updating state after a test has finished.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: () => true,
+}));
+
+// React Navigation's stack reads the deprecated InteractionManager when it is imported.
+const { warn } = console;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated')) warn(message, ...details);
+};

@@ -5,18 +5,21 @@ import { AI_OPERATIONS } from './operations';
 
 /** The only path by which text leaves the device for the AI provider. */
 export function createAiClient({ api, settings, subscription }) {
-  function assertAllowed(quotaName) {
-    const { aiConsent, freeUsage } = settings.get();
-    if (!aiConsent) throw new ApiError('consent_required');
-    const hasFreeCall = quotaName && getRemainingCount(freeUsage, quotaName, new Date()) > 0;
-    if (!subscription.isPremium() && !hasFreeCall) throw new ApiError('premium_required');
+  /** Tells whether premium or a free call of this month covers `operationName`. */
+  function hasAccess(operationName) {
+    if (subscription.isPremium()) return true;
+    const { quotaName } = AI_OPERATIONS[operationName];
+    return quotaName !== null && getRemainingCount(settings.get().freeUsage, quotaName, new Date()) > 0;
   }
 
   return {
+    hasAccess,
+
     /** @param {keyof typeof AI_OPERATIONS} operationName */
     async request(operationName, fields, signal) {
       const { path, quotaName } = AI_OPERATIONS[operationName];
-      assertAllowed(quotaName);
+      if (!settings.get().aiConsent) throw new ApiError('consent_required');
+      if (!hasAccess(operationName)) throw new ApiError('premium_required');
       const isFreeCall = !subscription.isPremium();
       const controller = linkAbortSignals([signal]);
       const unsubscribe = settings.store.subscribe(({ aiConsent }) => !aiConsent && controller.abort());

@@ -1,0 +1,3 @@
+export function PendingDeletionBanner() {
+  return null;
+}

@@ -1,0 +1,1 @@
+export const helpRoutes = [{ name: 'Help', getComponent: () => require('./HelpScreen').HelpScreen }];
