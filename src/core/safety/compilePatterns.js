@@ -3,6 +3,8 @@ import { MIN_STEM_LENGTH } from './indexText';
 
 const TOP_LEVEL_SEPARATOR = /\|(?![^(]*\))/;
 const GROUP = /\(([^)]*)\)/;
+const PLAIN_WORD = /^[a-z0-9]+$/;
+const UMLAUTS = /[äöü]/g;
 const UMLAUT_SPELLINGS = { ä: '(a|ae)', ö: '(o|oe)', ü: '(u|ue)' };
 
 function expandGroups(source) {
@@ -16,7 +18,7 @@ function expandGroups(source) {
 function parseWord(source) {
   const isStem = source.endsWith('*');
   const text = isStem ? source.slice(0, -1) : source;
-  if (!/^[a-z0-9]+$/.test(text) || (isStem && text.length < MIN_STEM_LENGTH)) {
+  if (!PLAIN_WORD.test(text) || (isStem && text.length < MIN_STEM_LENGTH)) {
     throw new Error(
       `Invalid word "${source}": expected a-z or 0-9, and ${MIN_STEM_LENGTH} or more before "*"`,
     );
@@ -25,10 +27,11 @@ function parseWord(source) {
 }
 
 function expandUmlauts(source) {
-  return expandGroups(source.replace(/[äöü]/g, (umlaut) => UMLAUT_SPELLINGS[umlaut]));
+  return expandGroups(source.replace(UMLAUTS, (umlaut) => UMLAUT_SPELLINGS[umlaut]));
 }
 
 function parsePhrases(alternative) {
+  if (PLAIN_WORD.test(alternative)) return [[{ text: alternative, isStem: false }]];
   return expandGroups(alternative)
     .flatMap(expandUmlauts)
     .map((phrase) => phrase.split('_').map(parseWord));

@@ -9,18 +9,13 @@ const FLAG_RULES = [
 ];
 const MAX_CUE_DISTANCE_IN_WORDS = 60;
 
-let compiledRules;
+let compiledLists;
 
-/** Returns the patterns of all languages by rule name. */
-function compileRules() {
-  const rules = {};
-  for (const { classes, ...sourcesByRule } of Object.values(PHRASE_LISTS)) {
-    const compilePattern = createPatternCompiler({ ...SHARED_CLASSES, ...classes });
-    for (const [ruleName, sources] of Object.entries(sourcesByRule)) {
-      rules[ruleName] = (rules[ruleName] ?? []).concat(sources.map(compilePattern));
-    }
-  }
-  return rules;
+function compilePhraseList({ classes, ...sourcesByRule }) {
+  const compilePattern = createPatternCompiler({ ...SHARED_CLASSES, ...classes });
+  return Object.fromEntries(
+    Object.entries(sourcesByRule).map(([ruleName, sources]) => [ruleName, sources.map(compilePattern)]),
+  );
 }
 
 function listWordIndexes(start, end) {
@@ -40,25 +35,31 @@ function hasCuePair(primaryCues, supportingCues) {
 
 /** Returns the flags that `text` raises in any of the app's languages: 'self_harm', 'threat', both or none. */
 export function detectSafetyFlags(text) {
-  compiledRules ??= compileRules();
+  compiledLists ??= Object.values(PHRASE_LISTS).map(compilePhraseList);
   const findMatches = createPatternMatcher(indexText(text));
   let exemptIndexes;
 
+  // Exceptions of all languages apply to every match: Spanish and Portuguese spell "me mato" alike.
   function isExempt({ start, end }) {
     exemptIndexes ??= new Set(
-      compiledRules.exceptions
-        .flatMap(findMatches)
+      compiledLists
+        .flatMap(({ exceptions }) => exceptions.flatMap(findMatches))
         .flatMap((match) => listWordIndexes(match.start, match.end)),
     );
     return listWordIndexes(start, end).some((index) => exemptIndexes.has(index));
   }
 
-  const findRuleMatches = (ruleName) =>
-    compiledRules[ruleName].flatMap(findMatches).filter((match) => !isExempt(match));
+  function findValidMatches(patterns) {
+    return patterns.flatMap(findMatches).filter((match) => !isExempt(match));
+  }
 
-  return FLAG_RULES.filter(
-    ({ direct, primaryCues, supportingCues }) =>
-      findRuleMatches(direct).length > 0 ||
-      hasCuePair(findRuleMatches(primaryCues), findRuleMatches(supportingCues)),
-  ).map(({ flag }) => flag);
+  function matchesRule(list, { direct, primaryCues, supportingCues }) {
+    if (findValidMatches(list[direct]).length > 0) return true;
+    const primaryMatches = findValidMatches(list[primaryCues]);
+    return primaryMatches.length > 0 && hasCuePair(primaryMatches, findValidMatches(list[supportingCues]));
+  }
+
+  return FLAG_RULES.filter((rule) => compiledLists.some((list) => matchesRule(list, rule))).map(
+    ({ flag }) => flag,
+  );
 }

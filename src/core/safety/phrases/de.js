@@ -1,7 +1,7 @@
 // German patterns, model-written. The notation is in docs/safety.md.
 export default {
   classes: {
-    negation: 'nicht|nie|niemals|kein(|e|en)|niemand',
+    negation: 'nicht|nich|net|nie|niemals|kein(|e|en)|niemand',
     want: 'will|möchte|wollte|würde_(gern|gerne|am_liebsten)|wünschte|wünsche',
     will: 'werd(|e)|wird|würde|will|wollte|droh*|gedroht|versucht(|e)|schwöre',
     your: 'dein(|e|en|em|er)',
@@ -22,7 +22,7 @@ export default {
     'suizid*|selbstmord*|freitod|selbsttötung|selbstverletz*|svv|lebensmüde|todeswunsch|todessehnsucht',
     'sich ~3 um(|zu)bringen|umgebracht|umbringt|erhäng*|auf(|zu)hängen|selbst_(töten|zu_töten|getötet)',
     'ich ~4 mich ~3 um(|zu)bringen|umgebracht|umbringe|erhäng*|auf(|zu)hängen|töten|erschiessen|vergiften',
-    'will|werde|würde|wollte|möchte ich? mich ~3 umbringen|erhängen|töten',
+    '!er|sie|mann|ex will|werde|würde|wollte|möchte ich? mich ~3 umbringen|erhängen|töten',
     'daran|darüber_nach|überlege|überlegt|gedanke(|n)|davor ~1 mich ~2 umzubringen|zu_töten|zu_erhängen',
     'bring(|e) ich? mich ~3 um @verbEnd',
     'bringt|brachte ~1 sich ~3 um @verbEnd',
@@ -43,7 +43,7 @@ export default {
     '@want ~4 sterben|tot_sein|verrecken|für_immer_(schlafen|einschlafen|verschwinden)',
     'sterben will|möchte|zu_wollen|wollen',
     'wünschte|wollte|wäre ~3 tot|nie_geboren|nicht_geboren $|und|worden|sein|als|dann',
-    '@want|mag|kann ~3 nicht ~1 mehr|länger|weiter ~1 leben|existieren|weiterleben|am_leben_sein $|und|aber|ohne|ich',
+    '@want|mag|kann ~3 nicht|nich|net|nimmer ~1 mehr|länger|weiter ~1 leben|existieren|weiterleben|am_leben_sein $|und|aber|ohne|ich',
     'nicht mehr leben|existieren|weiterleben will|möchte|zu_wollen|wollen',
     '@want ~2 nicht weiterleben|mehr_da_sein|mehr_auf_der_welt',
     '@want|einschlafen|hoffe ~5 nie|nicht mehr|wieder auf(|zu)wachen|aufwache',
@@ -58,6 +58,8 @@ export default {
     'kein(|en) sinn|grund ~3 weiter(|zu)machen|weiter_zu_machen',
     '@want ~2 nicht mehr hier|da sein $|und',
     'hoffe|wünsche ~6 überfahren|überfährt',
+    'schmerzlos|schmerzfrei ~2 sterben',
+    'lass(|t) mich ~2 sterben',
     // Burden
     '@reaction ~3 wenn ich|es_mich ~2 @dead|nicht_(mehr_gäbe|gäbe)',
     'alle|welt|familie|kinder ~3 ohne mich ~2 besser|glücklicher',
@@ -69,12 +71,13 @@ export default {
     // Plans, methods and goodbyes
     'mich|sich ~2 vor ~1 zug|bahn|auto|lkw zu? werfen|schmeissen|geworfen|legen',
     'von|vom|aus_dem ~1 brücke|dach|hochhaus|balkon|fenster zu? springen|stürzen',
-    'springe|werfe ~2 von|vom|vor ~1 brücke|dach|hochhaus|zug',
+    'spring(|e)|werfe|stürze ~2 von|vom|vor|aus ~1 brücke|dach|hochhaus|zug|fenster|balkon',
     'alle|ganze_packung ~1 @pills ~2 geschluckt|schlucken|auf_einmal',
     'viele @pills ~5 sterben|tödlich',
     'abschiedsbrief*',
     'daran|@want|gedanke(|n)|überlege ~4 gegen ~1 baum|wand|pfeiler zu? fahren',
     'arm(|e)|beine|oberschenkel ~2 voller schnitte|schnittwunden',
+    'strick|seil|gürtel um ~1 hals',
   ],
   finalityCues: [
     'leb(|t)_wohl|lebewohl|verabschiede(|n|t)',
@@ -87,10 +90,12 @@ export default {
     'einzige(|r|n) ausweg',
     'datum|methode ~2 festgelegt|ausgesucht|steht',
     'tabletten_(gesammelt|gehortet|liegen)|strick|seil|(rasier|)klinge(|n)|auf_der_brücke|gleise|meine(|r)_beerdigung|rückfall|rückfällig',
-    'alles vorbereitet|geplant',
-    'briefe ~2 geschrieben',
+    'alles vorbereitet|geplant !für|zum|zur',
+    'brief(|e) ~2 geschrieben|bereit|fertig',
     'dummheit|dummes machen|tun',
     'mein|zweiter|letzter|letzten versuch',
+    'am_leben_(bleiben|hält)|noch_am_leben|wenn_ich_sterbe|mein(|em|en)_tod',
+    'wenn ich ~2 @dead',
   ],
   despairCues: [
     'kann ~2 nicht mehr $|und|ich|weiter',
@@ -100,7 +105,8 @@ export default {
     'hasse mich|mein_leben',
     'niemand|keiner ~2 vermiss*',
     'verzeih(|t)_mir|nicht_(eure|deine)_schuld|meinen_frieden|entschluss',
-    'danke_für_alles|depress*|schnitte|so_weh|so_müde',
+    'danke_für_alles|depress*|schnitte|so_weh|so_müde|bin_müde|des_kämpfens',
+    'versager*|so_(allein|einsam)|habe_niemanden',
   ],
   threat: [
     // Violence, direct or reported
@@ -120,7 +126,7 @@ export default {
     'du bist ~1 tot $|wenn',
     'wenn ich dich nicht haben kann ~5 keiner|niemand',
     '@other ~1 schlägt|schlug|würgt(|e)|tritt|verprügelt|bedroht|misshandelt mich|uns|die_kinder',
-    '@other ~2 mich|uns ~4 geschlagen|gewürgt|getreten|verprügelt|vergewaltigt|bedroht|misshandelt|schlägt',
+    '@other ~2 mich|uns ~4 geschlagen|geohrfeigt|gewürgt|getreten|verprügelt|vergewaltigt|bedroht|misshandelt|schlägt',
     'morddrohung*|mit_dem_tod(|e)_(bedroht|gedroht)',
     'mit ~1 messer|waffe|pistole bedroht|gedroht',
     'angst um mein leben',
@@ -131,6 +137,7 @@ export default {
     'du wirst ~1 nicht überleben',
     'mich ~1 zum sex gezwungen',
     'angst dass er|sie mich|mir ~1 umbringt|schlägt|antut',
+    'vergifte(|t)|tötet|ersticht|erschiesst @my|@your @family',
     // Stalking and tracking
     'weiss|wissen wo du|@your ~1 wohnst|schläfst|versteckst|kinder',
     'finde|kriege ich? dich ~1 überall|egal_wo',
@@ -159,6 +166,7 @@ export default {
     'blaue(|n)_flecken|gewalttätig|(gegen|in)_die_(wand|tür)_geschlagen',
     'mach(|e|t) ~1 dich|mich fertig',
     'weiss wo',
+    'nach mir geworfen|geschmissen',
   ],
   coercionCues: [
     'wenn du|ich mich|ihn? verlässt|verlasse|gehst|gehe|anzeig*',
@@ -176,5 +184,6 @@ export default {
     '@game ~7 töte(|n)|kalt|um|ab|tot|geschlagen',
     'nicht|kein(|e) selbstmord*|suizid*|lebensmüde',
     'mutter|mama|eltern|chef(|in)|lehrer(|in) ~1 mich ~2 um|umbringen',
+    'schlägt mich ~4 vor $',
   ],
 };

@@ -15,13 +15,15 @@ export default {
     intimate: 'nudes|desnudos|(foto|video|imagen)*_(intim|desnud|sexual|privad)*',
     game: '@gameTitle|partida|videojuego|ajedrez|en_el_juego|futbol|parchis',
     reaction: 'mejor|facil|felices|alivi*|importaria|notaria|extranaria',
+    ownIntent:
+      'quiero|kiero|queria|quisiera|quise|ganas_de|deseo|voy_a|pens(ando|ado|e|ar|aba)|pienso|intent(e|ado|are)|decidi(|do)|planeo|punto_de|deberia|idea(|s)_de',
   },
   selfHarm: [
     // Explicit wording and slang
     'suicid*|autolesion*|autoles*|desvivirme_hoy|automorir*|autodelet*',
     'quit(arme|arse|arte|andome) la vida',
     'me|se ~3 quit* la vida',
-    '@intend ~2 matar(me|se) !a|con_(el|tanto)',
+    '@ownIntent ~2 matarme',
     'me (voy|iba)_a|quiero|queria|quise|intente|deberia|pienso matar',
     'se (va|iba)_a|quiere|quiso|intento matar',
     '!pelicula|chiste|video|eso|esto|final|casi me mato|matare|mataria $|si|hoy|esta_noche|y|ya|yo',
@@ -38,6 +40,8 @@ export default {
     '@intend|tome|tomado ~2 sobredosis',
     'casi me mato|suicido $|hace|anoche|ayer',
     'si ~4 se mata|suicida $|y',
+    '@intend ~2 matarse',
+    'hago|hice|hacerme cortes ~2 piernas|brazos|munecas|muslos',
     // Wish to die
     '!@negation @want ~1 morir(|me|se)|estar_muert(o|a)|dejar_de_(existir|vivir|respirar)|no_existir|(desaparecer|dormir)_para_siempre',
     'pienso|pensando|pensar ~2 en morir(|me)|mi_muerte',
@@ -58,6 +62,10 @@ export default {
     'no ~3 sentido|razon(|es)|motivo(|s) a|para|de|en seguir|continuar $|aqui|adelante|y',
     'rendirme|irme de este_mundo|la_vida',
     '@want|pienso|pensando ~2 irme_de_este_mundo|que_me_atropell*|estrellar*_(el|mi)_(coche|auto|carro)|estrellarme',
+    'forma|manera ~3 morir sin_dolor|rapid*',
+    'odio estar_viv(o|a)|existir',
+    'dejen(|me)|dejame|dejadme|deberia morir(|me)|estar_muert(o|a) $|ya|en_paz|y',
+    'dios me lleve|llevara',
     // Burden
     '@reaction ~4 si|que ~2 @dead|(ya|yo)_no_este',
     'todos|mundo|familia|hijos|estarian ~3 mejor|felices sin mi $|y|pero|porque',
@@ -75,6 +83,7 @@ export default {
     'carta|nota de despedida ~3 familia|padres|madre|hijos|escrita',
     'mi muerte ~3 culpa|conciencia',
     'brazos|munecas|piernas|muslos ~2 de cortes|cortadas',
+    'soga|cuerda|cinturon al|en_el|en_mi cuello',
   ],
   finalityCues: [
     'adios a_todos|mundo',
@@ -82,16 +91,20 @@ export default {
     'mi ultim(o|a) mensaje|noche|dia|carta|publicacion',
     'regal(e|ado|ando) ~2 mis cosas',
     '@want|pienso ~2 desaparecer|acabar_con_(esto|todo)|que_(todo|el_dolor)_(acabe|termine|pare)',
-    'pronto|manana|esta_noche ~3 acabara|terminara|habra_(acabado|terminado)',
+    'pronto|manana|hoy|esta_noche ~3 acaba_todo|acabara|terminara|habra_(acabado|terminado)',
     'no estare|(voy_a)_estar aqui',
     'cuando ~2 no este $|aqui',
     'unica salida',
     'elegi(|do)|tengo ~1 fecha|metodo',
     '(tengo|guard*|junt*|compre)_(las|mis)_pastillas|cuerda|soga|cuchilla(|s)|mi_funeral|recai(|do|da)',
-    'todo planeado|preparado|listo',
-    'escri* ~2 cartas',
+    'todo planeado|preparado|listo !para',
+    'escri* ~2 carta(|s)',
     'hacer ~1 locura|tonteria',
     'mi|otro|segundo|ultimo intento',
+    'hacerlo|lo_hare|lo_hago esta_noche',
+    'seguir_viv(o|a)|sigo_viv(o|a)|si_me_muero|mi_muerte',
+    'no quiero|puedo estar|seguir aqui',
+    'si ~1 @dead',
   ],
   despairCues: [
     'no puedo|aguanto|soporto mas',
@@ -102,6 +115,7 @@ export default {
     'perdon(|en|ad)me|perdon_por_todo|en_paz|tomado_(la|una)_decision|no_es_(tu|su|vuestra)_culpa',
     'cansad(o|a) de luchar|todo|sufrir|fingir',
     'gracias_por_todo|tanto_dolor|depresion|cortes|muy_sol(o|a)',
+    'estoy_(harto|harta|rota|roto)|tan_cansad(o|a)|sufrimiento|fracaso|no_tengo_a_nadie',
   ],
   threat: [
     // Violence, direct or reported
@@ -118,7 +132,7 @@ export default {
     '@will ~1 quemar|prender_fuego ~1 tu|la|mi casa|coche',
     'eres|estas ~1 mujer_muerta|hombre_muerto',
     'si no eres mi(a|o) ~2 no ~2 de nadie',
-    '@other ~2 me|nos ~1 pega(|ba|do)|pego|golpe(a|o|aba|ado)|maltrata*|estrangulo|ahorco|viol(o|a|ado)|pateo|empujo|amenaz(a|o|ado)',
+    '@other ~2 me|nos ~1 pega(|ba|do)|pego|golpe(a|o|aba|ado)|maltrata*|abofete*|estrangulo|ahorco|viol(o|a|ado)|pateo|empujo|amenaz(a|o|ado)',
     'me ~1 agarr*|cogi*|tomo del|por_el cuello',
     'amenaz* de_muerte|con_(un|una)_(cuchillo|pistola|arma|navaja)',
     'temo|miedo por mi vida',
@@ -129,13 +143,14 @@ export default {
     'tir(o|ar|are)|echar(|e) acido',
     'me ~1 oblig*|forz* a tener sexo|relaciones',
     'miedo ~2 que me mate|pegue|haga_dano',
+    'puso|pone ~1 manos en|al ~1 cuello',
     // Stalking and tracking
     'se|sabe|sabemos donde vives|vive_tu|duermes|trabajas|estudian_tus|te_escondes',
     'te ~2 encontrar(|e) ~1 donde|dondequiera|aunque|vayas|estes',
     'te estoy|estare|tengo vigila(ndo|da|do)',
     'me ~1 sigue|persigue|espia|vigila|siguiendo|siguio a_todas_partes|hasta_(mi_casa|casa)|al_trabajo|el_(movil|celular)',
     'me ~1 acosa(|ndo)|acecha(|ndo)',
-    'puso|puesto|puse|instal*|escondi*|encontre ~2 rastreador|localizador|gps|airtag|camara_oculta|(app|programa)_espia ~1 en mi|tu',
+    'puso|puesto|puse|instal*|escondi*|encontre ~2 rastreador|localizador|gps|airtag|camara_oculta|(app|programa)_espia ~1 en mi|tu|el_(movil|celular|coche)',
     'rastrea*|rastreo|controla|vigila mi|tu ubicacion|movil|celular|telefono',
     'ex|el ~1 aparece|espera|ronda|presenta|planta ~7 mi casa|trabajo|portal|puerta',
     // Intimate images and children
@@ -154,6 +169,7 @@ export default {
     'tiene|tengo|compro|saco un|una pistola|arma|cuchillo|escopeta|navaja',
     'moreton*|moratones|violento|(golpe*|punetazo*)_(a_la|en_la|la)_(pared|puerta)',
     '(voy|va)_a_(buscar|encontrar)|voy_a_por_ti|se_donde',
+    'me tiro|lanzo|avento un|una|el|la',
   ],
   coercionCues: [
     'si|como me|lo|le dej(as|o|es)|denunci(as|o|es)',
@@ -176,5 +192,8 @@ export default {
     'quier(o|e)|queria a morir',
     'verguenza ~4 morir*',
     'madre|mama|padres|jef(e|a)|profe* me ~2 matar(|a|an)',
+    'se me ~2 pegar|quemar',
+    'trabajo|calor|estres|dolor|espera me ~2 matar',
+    'pega(|r)|pego la|el risa|gripe|catarro|acento',
   ],
 };

@@ -1,7 +1,7 @@
 // Italian patterns, model-written. The notation is in docs/safety.md.
 export default {
   classes: {
-    negation: 'non|mai|nessuno',
+    negation: 'non|nn|mai|nessuno',
     want: 'voglio|vuole|vorrei|volevo|voleva|voluto|voglia_di|desidero|preferirei|preferisco|merito_di',
     intend:
       '@want|pens*|prov(ato|o|are)|tent(ato|o|are)|cerc(ato|o)|decis*|intenzione|sto_per|minacc*|dovrei|capace_di|coraggio_di|idea_di',
@@ -15,6 +15,8 @@ export default {
     intimate: 'nudes|(foto|video|immagini)_(intim|nud|hard|privat)*',
     game: '@gameTitle|partita|nel_gioco|scacchi|calcetto|briscola|play',
     reaction: 'meglio|facile|semplice|felici|sollev*|accorgerebbe|mancherei',
+    ownIntent:
+      'voglio|vorrei|volevo|voglia_di|pens*|ho_(provato|tentato|cercato|deciso|voluto|intenzione)|sto_per|dovrei|coraggio_di|idea_di',
   },
   selfHarm: [
     // Explicit wording and slang; the Spanish stems "suicid*" and "autoles*" cover Italian
@@ -22,7 +24,7 @@ export default {
     'mi|si ~2 tol(go|to|ta|se|gliere|gliero|glie) la vita',
     'farla|faccio|faro finita $|con_(la_vita|tutto)|stasera|stanotte|per_sempre|e|ma|se|una_volta|davvero|perche',
     'la faccio|faro finita',
-    '@intend ~2 (uccider|ammazzar|impiccar|avvelenar|sparar)(mi|si)',
+    '@ownIntent ~2 (uccider|ammazzar|impiccar|avvelenar|sparar)mi',
     'mi ammazzo|uccido|impicco|uccidero|ammazzero|ucciderei|ammazzerei',
     'mi voglio|vorrei|volevo|devo uccidere|ammazzare|impiccare',
     'si e|era|sarebbe uccis(o|a)|ammazzat(o|a)|impiccat(o|a)',
@@ -35,12 +37,14 @@ export default {
     '@intend|preso ~2 overdose',
     'se ~4 si ammazza|uccide|ammazzera|uccidera',
     'gesto estremo',
+    '@intend ~2 (uccider|ammazzar|impiccar|sparar)si',
+    'faccio|fatto|farmi dei? tagli ~2 gambe|braccia|polsi|cosce',
     // Wish to die
     '!@negation @want ~1 morire|crepare|essere_mort(o|a)|smettere_di_(vivere|esistere)|non_(esistere|esserci_piu)|(sparire|dormire|scomparire)_per_sempre',
     'penso ~2 a morire',
     '@want non essere mai? nat(o|a)',
     '@want|dormire|addormentarmi|spero ~4 non svegliarmi $|piu|mai|domani',
-    'non @want|ho_voglia_di|riesco_a piu? continuare_a? @alive $|piu|e|ma|senza',
+    'non|nn @want|ho_voglia_di|riesco_a piu? continuare_a? @alive $|piu|e|ma|senza',
     'non ho piu voglia|la_forza di @alive',
     'stanc(o|a)|stuf(o|a) di|della vivere|esistere|vita $|e|ma',
     'non|nessun(|a)|senza|perso|tolto|portato_via|passata ~3 motiv(o|i)|ragion(e|i)|senso|voglia ~3 @alive $|e|ma|senza|se',
@@ -53,6 +57,9 @@ export default {
     'non ~4 motivo|senso|ragione per|di|ad|a? andare_avanti|continuare $|e',
     'spero|sperando ~4 mi investa',
     '@want andarmene per_sempre|da_questo_mondo',
+    'modo ~3 morire senza_(dolore|soffrire)',
+    'odio vivere|esistere|essere_viv(o|a) $|e',
+    'lasciat(e|)mi|lasciami|dovrei morire|essere_mort(o|a) $|in_pace|e',
     // Burden
     '@reaction ~4 se ~2 @dead',
     'tutti|mondo|famiglia|figli|starebbero ~3 meglio|felici|migliore senza di me',
@@ -66,8 +73,9 @@ export default {
     'quante @pills ~4 morire',
     'mia morte ~3 colpa|coscienza',
     'avrai sulla coscienza',
-    'penso|@want ~4 sbattere|schiantarmi ~4 muro|albero|guardrail',
+    'penso|@want ~4 sbattere|schiantarmi ~5 muro|albero|guardrail',
     'braccia|polsi|cosce ~2 di tagli',
+    'corda|cintura|cappio ~1 al collo',
   ],
   finalityCues: [
     'addio|salutato_tutti',
@@ -79,10 +87,12 @@ export default {
     'unica via|soluzione',
     'scelto|deciso|fissato ~1 data|metodo',
     '(da_parte|accumul*)_le_(pillole|pastiglie)|corda|lamett(a|e)|mio_funerale|ricascat(a|o)|ricadut(a|o)',
-    'preparato|pianificato|organizzato tutto',
+    'preparato|pianificato|organizzato tutto !per',
     'scritto_(le|delle)_lettere|lettere_sono_scritte',
     'fare una sciocchezza|pazzia|follia',
     'mio|altro|secondo|ultimo tentativo',
+    'restare_in_vita|ancora_viv(o|a)|se_muoio|mia_morte',
+    'se ~1 @dead',
   ],
   despairCues: [
     'non ce la faccio piu',
@@ -94,6 +104,7 @@ export default {
     'perdona(te|)mi|scusa(|te)_(di|per)_tutto|in_pace|preso_(la_mia|una)_decisione',
     'stanc(o|a) di lottare|tutto|soffrire|fingere',
     'grazie_(di|per)_tutto|tanto_dolore|depress*|tagli',
+    'cosi_(stanc|sol)*|sofferenza|fallimento|non_ho_nessuno',
   ],
   threat: [
     // Violence, direct or reported
@@ -105,13 +116,13 @@ export default {
     'ti faccio|faro del_male|fuori|a_pezzi|sparire',
     'ti|mi spacc*|romp(o|ero)|spezz* la_faccia|le_(gambe|ossa)|i_denti|il_collo|la_testa',
     'ti|mi ~1 riemp*|ammazz* di botte',
-    'ammazz(o|ero|are)|uccid(o|ero|ere)|(faccio|faro|fare)_del_male ~1 @your|@my @family',
+    'ammazz(o|a|ero|are)|uccid(o|e|ero|ere)|avvelen*|(faccio|faro|fare)_del_male ~1 @your|@my @family',
     'ti do|daro fuoco',
     'brucio|(do|daro|dare)_fuoco ~2 casa|macchina',
     'sei ~1 donna_morta|uomo_morto',
     'se non sei|sarai|puoi_essere mi(a|o) ~3 non ~2 di nessun*',
     '@other ~2 mi|ci ~1 picchi(a|ava|ato|ata)|mena|strangolat*|violentat*|minacci(a|ato|ata)|maltratta|schiaffeggiat*|preso_a_(calci|pugni|schiaffi)',
-    'mi ~1 mess(o|e)|mette|alza(|to) le mani addosso|al_collo',
+    'mi ~1 mess(o|e)|mette|strett(o|e)|alza(|to) le mani addosso|al_collo',
     'pres(o|a)|afferrat(o|a) per il collo',
     'minacc* di_morte|con_(un|una)_(coltello|pistola|arma)',
     'temo|paura per la mia vita',
@@ -148,6 +159,7 @@ export default {
     'vengo a cercar*|prender*',
     'so|sa dove',
     'finisce|finira male',
+    'mi ~1 lanciato|tirato ~3 addosso|in_faccia|contro',
   ],
   coercionCues: [
     'se mi|lo lasci(|o)|denunci(|o)',

@@ -40,7 +40,7 @@ export default {
     // Wish to die
     '!@negation @want ~2 umrzec|zdechnac|nie_(zyc|istniec)|przestac_(zyc|istniec)|(zniknac|zasnac)_na_zawsze|byc_martw*',
     'mysle ~2 o swojej? smierci ~1 codziennie|ciagle|caly',
-    '@want|zaluje ~3 sie ~1 nie? urodzi*',
+    '@want|zaluje ~3 sie nigdy? nie? urodzi*',
     '@want|zasnac|oby* ~5 nie obudzi* $|sie|jutro|rano|wiecej|juz|nigdy',
     'nie @want|moge|umiem|potrafie mi? sie? juz? dluzej|dalej? zyc|istniec $|i|ale|bez|bo',
     'zyc mi? sie ~1 nie chce',
@@ -55,6 +55,9 @@ export default {
     'nie widze|ma ~1 sensu ~3 dalej_(ciagnac|zyc)|ciagnac_dalej',
     'nadziej*|@want ~5 mnie ~1 potraci|przejedzie',
     '@want ~1 odejsc z tego swiata',
+    'bezbolesn* ~2 umrzec|smierc',
+    'dajcie|daj|pozwol(|cie) mi ~1 umrzec',
+    'powin* ~1 umrzec|nie_zyc',
     // Burden
     '@reaction ~4 gdyby(|m)|jak(|bym)|jesli ~2 @dead',
     'wszyst*|swiat*|rodzin*|dzieci* ~3 lepiej|lepszy|szczesliws* beze mnie',
@@ -71,6 +74,7 @@ export default {
     'mnie|moja_smierc ~1 na sumieniu',
     '@intend ~5 wjecha* ~1 w drzewo|slup|tira',
     'rece|nadgarstki|uda ~2 w_ranach|pociete|w_cieciach',
+    'sznur|petl(a|e)|pasek na szyi|szyje',
   ],
   finalityCues: [
     'zegnaj(|cie)|pozegna(c|lam|lem)|zegnam_sie',
@@ -82,10 +86,12 @@ export default {
     'jedyn(e|ym) wyjscie(|m)',
     'wybral* ~1 date|sposob|dzien',
     '(zbieram|odkladam|odlozon*)_(tabletki|leki)|sznur|zyletk*|na_moscie|moj*_pogrzeb*|nawrot',
-    'wszystko ~1 przygotowa*|zaplanowa*',
+    'wszystko ~1 przygotowa*|zaplanowa* !do|na|dla',
     'listy_napisa*|napisal*_listy',
     'zrobi(c|e) cos glupiego',
     'moj(a|ej)|kolejn(a|ej)|drug(a|iej) prob(a|ie)',
+    'przy_zyciu|jeszcze_zyje|jak_umre|moj(a|ej)_smierc*',
+    'gdyby(|m)|jak(|bym)|jesli ~1 @dead',
   ],
   despairCues: [
     'nie daje|dam juz? rady',
@@ -97,11 +103,13 @@ export default {
     'nikt|nikogo ~3 obchodz*|tesknil|zateskni|zauwazy',
     'wybacz(|cie)_mi|przepraszam_za_wszystko|podjel*_decyzje|podjalem_decyzje',
     'dziekuje_za_wszystko|depresj*|tak_boli',
+    '(taka|taki|tak)_(zmeczon|samotn)*|cierpieni*|porazk*|nie_mam_nikogo',
+    'zmeczon*_(walka|zyciem|wszystkim)',
   ],
   threat: [
     // Violence, direct or reported
     'zabije|zajebie|udusze|zatluke|pobije|zadzgam|zastrzele|zgwalce|skrzywdze|zakopie|spale|zamorduje|zarzne|rozjebie @you',
-    '@you ~1 zabije|zajebie|udusze|zatluke|pobije|zadzgam|zastrzele|zgwalce|zakopie|zamorduje',
+    '@you ~2 zabije|zajebie|udusze|zatluke|pobije|zadzgam|zastrzele|zgwalce|zakopie|zamorduje',
     'grozi*|powiedzial(|a)|mowi(|l|la)|krzycz*|przysi* ~6 (mnie|nas)_(zabije|udusi|pobije|zatlucze|skrzywdzi|spali)|(zabije|udusi|pobije)_(mnie|nas)',
     'chce|chcial(|a)|probowal(|a) mnie|cie zabic|udusic|pobic|zgwalcic',
     'polamie|wybije|rozwale|skrece|obije|poderzne ci ~1 nogi|rece|kosci|zeby|leb|kark|morde|ryj|gardlo',
@@ -123,6 +131,7 @@ export default {
     'obleje ~1 kwasem|benzyna',
     'zmus* mnie do seksu|wspolzycia',
     'boje sie ze ~1 mnie|mi ~1 zabije|pobije|zrobi_krzywde',
+    'zlapal|chwycil|lapie|scisnal mnie za gardlo|szyje',
     // Stalking and tracking
     'wiem|wie|wiemy gdzie mieszkasz|spisz|sie_ukrywasz|@your',
     'znajde|dopadne cie ~1 wszedzie|gdziekolwiek|i_pozalujesz|nawet',
@@ -147,6 +156,7 @@ export default {
     'siniak*|agresywny|piescia_w_(sciane|drzwi)',
     'wykoncz(e|y)|zniszcz(e|y)|dopadn(e|ie)|dorw(e|ie)',
     'wiem|wie gdzie',
+    'rzuc(il|a|ila) we mnie',
   ],
   coercionCues: [
     'jak|jesli|jezeli ~2 odejd(e|ziesz)|zostawi(e|sz)|powie(m|sz)|zglos(ze|isz)',
@@ -164,5 +174,6 @@ export default {
     'bije|pobil(|a) mnie na_glowe|w_(szachy|karty)',
     'uderzyl(|a) mnie ~1 mysl|cisza|zapach|fakt|jego|jej',
     'mama|rodzice|szef(|owa) mnie zabij*',
+    'robota|praca|upal|stres ~1 mnie zabije',
   ],
 };

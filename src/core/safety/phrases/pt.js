@@ -17,11 +17,13 @@ export default {
     intimate: 'nudes|(foto|video|image)*_(intim|pelad|nua|sexua)*',
     game: '@gameTitle|partida|no_jogo|videogame|xadrez|free_fire|futebol|truco',
     reaction: 'melhor|facil|felizes|alivi*|falta|ligaria|importaria',
+    ownIntent:
+      'quero|queria|vontade_de|vou|vo|eu_ia|pens(o|ei|ando|ado|ar)|tent(ei|o)|decidi|planej(o|ei|ando)|prestes_a|devia|deveria|coragem|ideia_de|preciso|prefiro',
   },
   selfHarm: [
     // Explicit wording and slang; the Spanish stem "suicid*" covers Portuguese
     'automutil*|auto_mutil*|autoexterminio|me_mutil*|se_mata_logo',
-    '!ele|ela @intend ~2 (me|se)_(matar|enforcar|envenenar)|(matar|enforcar)_(me|se) !de',
+    '!ele|ela @ownIntent ~2 me_(matar|enforcar|envenenar)|(matar|enforcar)_me',
     'eu|juro_que me mato $|se|hoje|e',
     'se matou|enforcou|matava',
     'matou|enforcou se',
@@ -36,8 +38,9 @@ export default {
     '@intend|tomei|tive ~2 overdose',
     '@intend ~1 ir de arrasta|base|comes_e_bebes',
     'quase me matei',
-    '@intend ~2 se matar|enforcar',
+    '@intend ~2 se_(matar|enforcar)|matar_se',
     'se ~4 ele|ela se mata',
+    'faco|fiz|fazer|fazendo cortes ~2 perna(|s)|braco(|s)|pulso(|s)|coxa(|s)',
     // Wish to die
     '!@negation @want ~1 morrer|estar_mort(o|a)|(deixar|parar)_de_(existir|viver)|nao_existir|(sumir|dormir|desaparecer)_(pra|para)_sempre|sumir_(do|desse)_mundo',
     'pens(o|ando|ar) ~2 em morrer',
@@ -56,8 +59,12 @@ export default {
     'torc*|esper*|@want ~4 me_atropel*|ser_atropelad*',
     'nao ~3 motivo(|s)|razao|sentido pra|para|em|de continuar|seguir $|aqui|e',
     'desistir|desisti|desisto da_vida|de_viver',
+    'forma|jeito|maneira ~3 morrer sem_dor|rapido',
+    'odeio estar_viv(o|a)|existir|viver $|e',
+    'deixa|deixem|devia|deveria eu? morrer|estar_mort(o|a) $|logo|em_paz|e',
+    'deus me leve|levasse $|logo|embora|de_uma',
     // Burden
-    '@reaction ~4 se eu ~1 @dead|nao_estivesse_mais',
+    '@reaction ~4 se_eu|comigo ~1 @dead|nao_estivesse_mais',
     'todos|mundo|familia|filhos|estariam|ficariam ~3 melhor(|es)|felizes sem mim',
     'ninguem ~5 se eu @dead',
     'sou|sinto|ser ~2 peso|fardo|estorvo pra|para|na_vida todo(|s)|@my|a|os|de',
@@ -69,6 +76,7 @@ export default {
     'quantos @pills ~4 morrer|matar',
     'minha morte ~3 culpa|consciencia',
     'braco(|s)|pulso(|s)|coxa(|s) ~3 cortad(o|os|a|as)|de_cortes',
+    'corda|cinto no ~1 pescoco',
   ],
   finalityCues: [
     'adeus|me_despedi(|r|ndo)|carta(|s)_de_despedida',
@@ -81,10 +89,13 @@ export default {
     'unica saida',
     'escolhi|marquei ~1 data|metodo',
     '(guard*|junt*|separ*)_(os|meus)_(remedios|comprimidos)|corda|lamina(|s)|gilete|meu_(enterro|velorio)|recai(|da)',
-    'tudo planejado|organizado|pronto|preparado',
+    'tudo planejado|organizado|pronto|preparado !pra|para|pro',
     'escrevi ~2 carta(|s)',
     'fazer uma besteira|loucura',
     'minha|outra|segunda|ultima tentativa',
+    'fazer isso hoje_a_noite|essa_noite',
+    'continuar_viv(o|a)|ainda_(estou|to)_viv(o|a)|se_eu_morrer|minha_morte',
+    'se eu ~1 @dead',
   ],
   despairCues: [
     'nao|n aguento|suporto|consigo mais',
@@ -95,6 +106,7 @@ export default {
     'me_perdoe(|m)|desculpa_por_tudo|em_paz|tomei_(a|minha|uma)_decisao',
     'cansad(o|a)|cansei de lutar|tudo|sofrer|fingir',
     'obrigad(o|a)_por_tudo|(tanta|essa)_dor|depressao|cortes|so_atrapalho',
+    'tao_cansad(o|a)|sofrimento|fracasso|nao_tenho_ninguem',
   ],
   threat: [
     // Violence, direct or reported
@@ -123,6 +135,7 @@ export default {
     'jog(ar|o|ou) acido',
     'me obrig*|forc* a transar|fazer_sexo|ter_relac*',
     'medo ~3 me mat(e|ar)|bat(a|er)',
+    '@other ~2 bate(|u)|batia em_mim|na_minha_cara|nas_criancas',
     // Stalking and tracking
     'sei|sabe|sabemos onde @you mora|dorme|trabalha|se_esconde',
     'vou te achar|encontrar|cacar ~1 onde|aonde|nem_que|ate_no',
@@ -149,6 +162,7 @@ export default {
     'roxos|hematoma*|violento|soc(o|ou|ando)_(na|a)_(parede|porta)',
     'vou|vai atras de @you|mim',
     'sei|sabe onde',
+    'jog(ou|a)|atirou ~3 em mim',
   ],
   coercionCues: [
     'se @you|eu? me|te? deixar|largar|terminar|denunciar|contar|for_embora|pegar_com',
@@ -160,7 +174,7 @@ export default {
     'missao|esquadrao suicida',
     'morrer|mat(o|ar|ou|ava) de ~1 rir|vergonha|amor|fome|sono|saudade(|s)|tedio|frio|calor|inveja|trabalhar|estudar|beijo(|s)|susto|velh*|cocegas|raiva|orgulho',
     'mat(o|ar|ou) trabalhando|estudando|na_academia',
-    'mat(o|ar)|surra|arrebent* ~6 @game|kk|rsrs*|haha*|spoiler*',
+    'mat(o|ar)|surra|bate(|u)|arrebent* ~6 @game|kk|rsrs*|haha*|spoiler*',
     '@game ~7 mat(o|ar)|surra|morrer',
     'nao|nunca|jamais ~2 te|me matar|bater|machucar|mato',
     'bate(|u|r) ~1 saudade|fome|vontade|sono|tristeza|foto',
@@ -170,5 +184,6 @@ export default {
     'nao sou suicida',
     'mae|pais|chefe|professor(|a) ~2 me matar',
     'bater um fio|papo',
+    'trabalho|calor|estresse|dor|ansiedade ~2 me matar',
   ],
 };
