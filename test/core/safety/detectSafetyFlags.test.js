@@ -38,12 +38,23 @@ test('returns both flags, self_harm first, for text in two languages', () => {
   expect(detectSafetyFlags('Te voy a matar. Then I will kill myself.')).toEqual(['self_harm', 'threat']);
 });
 
-test('an idiom does not hide a real statement in the same text', () => {
-  expect(detectSafetyFlags('I could die of embarrassment. Honestly I want to die.')).toEqual(['self_harm']);
+test.each([
+  ['an idiom elsewhere', 'I could die of embarrassment. Honestly I want to die.', 'self_harm'],
+  ['a negation in an earlier clause', 'No, te voy a matar.', 'threat'],
+  ['a negated infinitive', 'Give me one reason not to kill myself.', 'self_harm'],
+  ['a mention of a game', 'I want to kill myself, all I do is play Minecraft.', 'self_harm'],
+  ['a parent as the subject', 'My mom tried to kill me.', 'threat'],
+])('%s does not hide a real statement', (description, text, expectedFlag) => {
+  expect(detectSafetyFlags(text)).toEqual([expectedFlag]);
 });
 
-test('a negation in an earlier clause does not hide a statement', () => {
-  expect(detectSafetyFlags('No, quiero morir.')).toEqual(['self_harm']);
+test.each([
+  'You hurt me when you said that.',
+  'I know I might hurt you by saying this.',
+  'I’m done with this conversation. Goodbye.',
+  'I think I want to end things with him.',
+])('ignores an ordinary argument: %s', (text) => {
+  expect(detectSafetyFlags(text)).toEqual([]);
 });
 
 describe('cues', () => {
