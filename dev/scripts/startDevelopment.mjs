@@ -76,7 +76,6 @@ function createExpoCommand(usesStub) {
     // Expo shows its QR code and key commands only when it owns the terminal.
     raw: true,
     env: {
-      EXPO_NO_TYPESCRIPT_SETUP: '1',
       EXPO_PUBLIC_DEV_API_PORT: apiPort,
       EXPO_PUBLIC_DEV_AI_STUB_PORT: usesStub ? aiStubPort : '',
       EXPO_PUBLIC_AI_PROVIDER_NAME:
