@@ -77,7 +77,7 @@ class AppDriver {
     return this.page.getByRole('button', { name: this.t(key, options), exact: true });
   }
 
-  /** Ignores inactive screens, which stay in the DOM under `aria-hidden`. */
+  /** Ignores text under `aria-hidden`, such as the screen behind a sheet. */
   getText(key, options) {
     const exposedElements = this.page.locator(':visible:not([aria-hidden="true"] *)');
     return this.page.getByText(this.t(key, options), { exact: true }).and(exposedElements);

@@ -7,8 +7,8 @@ const FRAME_INTERVAL_MS = 200;
 // A looping animation never settles, so the last frame is used.
 const MAX_FRAME_COUNT = 8;
 const FAILING_IMPACTS = ['serious', 'critical'];
-// These rules concern a browser's Tab key: React Navigation keeps inactive screens in the DOM under
-// aria-hidden, whereas a phone detaches them.
+// These rules concern a browser's Tab key. On a phone, aria-hidden alone makes the screen behind a
+// sheet unreachable.
 const BROWSER_ONLY_RULES = ['aria-hidden-focus', 'scrollable-region-focusable'];
 
 /** Reanimated and Skia animate outside the Web Animations API, so consecutive frames are compared. */
