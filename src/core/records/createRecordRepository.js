@@ -166,19 +166,21 @@ export function createRecordRepository({ storage, getNowMs = () => Date.now() })
           if (record?.updatedAt === updatedAt) await storage.multiRemove([getUploadKey(collection, id)]);
         }),
 
-      /** Stores the `remoteRecords` that win against their local versions, and returns them. */
+      /** Stores and returns the `remoteRecords` that win against their local versions, and dequeues them. */
       applyRemote: (collection, remoteRecords) =>
         enqueue(async () => {
           const ids = remoteRecords.map((record) => record.id);
           const { records, unreadableIds } = await readRecords(storage, collection, ids);
           const localRecords = createIdMap(records);
-          const changes = remoteRecords
+          const acceptedChanges = remoteRecords
             .map((record) => ({ record, previousRecord: localRecords.get(record.id) }))
-            .filter(({ record, previousRecord }) => shouldAcceptRemote(previousRecord, record))
-            .filter(
-              ({ record, previousRecord }) => JSON.stringify(record) !== JSON.stringify(previousRecord),
-            );
+            .filter(({ record, previousRecord }) => shouldAcceptRemote(previousRecord, record));
+          const changes = acceptedChanges.filter(
+            ({ record, previousRecord }) => JSON.stringify(record) !== JSON.stringify(previousRecord),
+          );
           const storedRecords = await writeChanges(collection, changes, 'remote');
+          const uploadKeys = acceptedChanges.map(({ record }) => getUploadKey(collection, record.id));
+          if (uploadKeys.length > 0) await storage.multiRemove(uploadKeys);
           if (unreadableIds.length > 0) await indexes[collection].rebuild();
           return storedRecords;
         }),
