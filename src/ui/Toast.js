@@ -1,5 +1,5 @@
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { GUTTER, MIN_TARGET_SIZE, MOTION_DURATION_MS, RADII, SPACING, TAB_BAR_HEIGHT } from './tokens';
 import { Touchable } from './Touchable';
+import { useAnnounce } from './useAnnouncement';
 
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 7000;
@@ -59,10 +60,14 @@ function Toast({ message, icon = 'check', action, onClose }) {
 
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
-  const showToast = useCallback((options) => {
-    AccessibilityInfo.announceForAccessibility(options.message);
-    setToast({ ...options });
-  }, []);
+  const announce = useAnnounce();
+  const showToast = useCallback(
+    (options) => {
+      announce(options.message);
+      setToast({ ...options });
+    },
+    [announce],
+  );
 
   useEffect(() => {
     if (!toast) return undefined;
