@@ -21,8 +21,11 @@ export async function loadSubscription({ billing, appState }, closeSignal) {
   }
 
   /** When Billing does not answer, the last known entitlement holds until its own expiry. */
-  function refresh() {
-    return billing.getEntitlement().then(setEntitlement, () => setEntitlement(store.getState().entitlement));
+  async function refresh() {
+    const previousEntitlement = store.getState().entitlement;
+    const entitlement = await billing.getEntitlement().catch(() => previousEntitlement);
+    // Closing a store's payment sheet starts a refresh, whose answer can be older than the purchase.
+    if (store.getState().entitlement === previousEntitlement) setEntitlement(entitlement);
   }
 
   const unsubscribeFunctions = [

@@ -1,1 +1,3 @@
-export const paywallRoutes = [];
+export const paywallRoutes = [
+  { name: 'Paywall', getComponent: () => require('./PaywallScreen').PaywallScreen, isModal: true },
+];

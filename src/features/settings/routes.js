@@ -1,1 +1,4 @@
-export const settingsRoutes = [];
+export const settingsRoutes = [
+  { name: 'Privacy', getComponent: () => require('./PrivacyScreen').PrivacyScreen },
+  { name: 'Disclaimer', getComponent: () => require('./DisclaimerScreen').DisclaimerScreen },
+];
