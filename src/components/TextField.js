@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCore } from '../core/CoreContext';
 import { useDraft } from '../core/drafts/useDraft';
@@ -9,6 +10,8 @@ import { SafetyCard } from './safety/SafetyCard';
 import { useSafetyFlags } from './safety/useSafetyFlags';
 
 const COUNTER_THRESHOLD = 0.8;
+// A paste beyond this multiple of `maxLength` is refused, which bounds the size of the stored drafts.
+const MAX_PASTE_FACTOR = 25;
 const NO_FLAGS = [];
 
 /**
@@ -18,6 +21,7 @@ const NO_FLAGS = [];
  */
 export function TextField({
   value,
+  onChangeText,
   maxLength,
   error,
   isCounterAlwaysShown = false,
@@ -30,17 +34,26 @@ export function TextField({
   const characterCount = countCharacters(value);
   const excessCount = characterCount - maxLength;
   const isCounterShown = isCounterAlwaysShown || characterCount >= maxLength * COUNTER_THRESHOLD;
+  const [isPasteRefused, setIsPasteRefused] = useState(false);
+  const lengthError = excessCount > 0 && t('common.tooLong', { count: excessCount });
+
+  function changeText(text) {
+    const isRefused = text.length > Math.max(maxLength * MAX_PASTE_FACTOR, value.length);
+    setIsPasteRefused(isRefused);
+    if (!isRefused) onChangeText(text);
+  }
 
   return (
     <Column>
       <Field
         {...fieldProps}
         value={value}
+        onChangeText={changeText}
         counter={
           isCounterShown &&
           t('common.counter', { used: formatNumber(characterCount), limit: formatNumber(maxLength) })
         }
-        error={excessCount > 0 ? t('common.tooLong', { count: excessCount }) : error}
+        error={isPasteRefused ? t('common.pasteRefused') : lengthError || error}
       />
       <SafetyCard flags={[...detectedFlags, ...safetyFlags]} />
     </Column>

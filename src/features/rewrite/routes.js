@@ -1,1 +1,4 @@
-export const rewriteRoutes = [];
+export const rewriteRoutes = [
+  { name: 'RewriteHistory', getComponent: () => require('./RewriteHistoryScreen').RewriteHistoryScreen },
+  { name: 'SavedRewrite', getComponent: () => require('./SavedRewriteScreen').SavedRewriteScreen },
+];
