@@ -1,7 +1,7 @@
 import { stripNotices } from './pastedChat/stripNotices';
 import { stripTimestamp } from './pastedChat/stripTimestamp';
 
-const LEFT_TO_RIGHT_MARK = '\u200e';
+const MARKED_LINES_PATTERN = /^(?:\u200e.*\n?)+/;
 const DIRECTION_MARK_PATTERN = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const LINE_BREAK_PATTERN = /\r\n|[\r\n\u2028\u2029]/;
 const NO_BREAK_SPACE_PATTERN = /[\u00a0\u2009\u202f]/g;
@@ -36,10 +36,10 @@ function parseEntry([firstLine, ...continuationLines]) {
 }
 
 /** iOS starts all text that it generates with a left-to-right mark, in every language. */
-function removeMarkedNotices(entries) {
-  const unmarkedEntries = entries.filter(({ body }) => !body.startsWith(LEFT_TO_RIGHT_MARK));
+function stripMarkedLines(entries) {
   // A mark on every entry does not distinguish notices from messages.
-  return unmarkedEntries.length > 0 ? unmarkedEntries : entries;
+  if (entries.every(({ body }) => MARKED_LINES_PATTERN.test(body))) return entries;
+  return entries.map(({ author, body }) => ({ author, body: body.replace(MARKED_LINES_PATTERN, '') }));
 }
 
 /**
@@ -50,7 +50,7 @@ export function parsePastedChat(text) {
   const lines = text.normalize('NFC').replace(NO_BREAK_SPACE_PATTERN, ' ').split(LINE_BREAK_PATTERN);
   const entries = splitEntries(lines.map((line) => line.trimEnd()));
   if (entries === null) return null;
-  const messages = removeMarkedNotices(entries.map(parseEntry).filter(Boolean))
+  const messages = stripMarkedLines(entries.map(parseEntry).filter(Boolean))
     .map(({ author, body }) => ({ author, text: stripDirectionMarks(stripNotices(body)) }))
     .filter((message) => message.text !== '');
   return messages.length > 0 ? messages : null;

@@ -1,8 +1,9 @@
-import { isClippedLine, isSameLine } from './compareLines';
+import { isDamagedLine, isSameLine } from './compareLines';
 
 // One short line at the end of a screenshot and the start of the next may have been sent twice.
 const MIN_SINGLE_LINE_LENGTH = 8;
-const MATCHES_PER_MISMATCH = 2;
+// After this many matching lines, a rough resemblance is enough.
+const CONFIRMED_MATCH_COUNT = 2;
 
 /** Combines two readings of a line. `source` provides the text, and `upperLine` the message boundary. */
 function combineLines(upperLine, lowerLine, source) {
@@ -13,7 +14,7 @@ function combineLines(upperLine, lowerLine, source) {
 
 /** Aligns the lines of `lower` that precede the first matching line with those before it in `upper`. */
 function alignLeadingLines(upperLineBefore, leadingLines) {
-  const isClipped = isClippedLine(leadingLines[leadingLines.length - 1], upperLineBefore);
+  const isClipped = isDamagedLine(leadingLines[leadingLines.length - 1], upperLineBefore);
   return isClipped ? leadingLines.slice(0, -1) : leadingLines;
 }
 
@@ -42,8 +43,11 @@ export function alignLines(upper, upperStart, lower, lowerStart) {
       score += upperLine.key.length;
       const isLowerClearer = lowerIndex > 0 ? !isLowerEdge : lowerLine.key.length > upperLine.key.length;
       source = isUpperEdge && isLowerClearer ? lowerLine : upperLine;
-    } else if (isUpperEdge && isClippedLine(upperLine, lowerLine)) source = lowerLine;
-    else if (isLowerEdge && isClippedLine(lowerLine, upperLine)) source = upperLine;
+    } else if (isUpperEdge && isDamagedLine(upperLine, lowerLine)) {
+      source = lowerLine;
+    } else if ((isLowerEdge || matchCount >= CONFIRMED_MATCH_COUNT) && isDamagedLine(lowerLine, upperLine)) {
+      source = upperLine;
+    }
 
     if (source) {
       lines.push(combineLines(upperLine, lowerLine, source));
@@ -60,7 +64,7 @@ export function alignLines(upper, upperStart, lower, lowerStart) {
 
   const isIdentical = matchCount === upper.length && matchCount === lower.length;
   const hasEvidence = isIdentical || matchCount > 1 || score >= MIN_SINGLE_LINE_LENGTH;
-  if (!hasEvidence || matchCount < MATCHES_PER_MISMATCH * mismatchCount) return null;
+  if (!hasEvidence || mismatchCount >= matchCount) return null;
   return {
     lines: lines.concat(upper.slice(upperIndex), lower.slice(lowerIndex)),
     score: score / (1 + mismatchCount),

@@ -1,10 +1,13 @@
-import { isAligned } from './geometry';
+import { isAligned, MAX_EMOJI_INDENT } from './geometry';
 
 // Ratios of the screenshot's width.
 const MIN_MARGIN_DIFFERENCE = 0.04;
 const MAX_INCOMING_LEFT = 0.3;
 const MAX_AVATAR_COLUMN_LEFT = 0.22;
 const MAX_OUTGOING_MARGIN = 0.09;
+const MIN_BUBBLE_MARGIN = 0.07;
+// In multiples of the font size.
+const MAX_INCOMING_INDENT = 0.8;
 
 const getRightMargin = (message, layout) => 1 - message.right / layout.width;
 
@@ -38,9 +41,9 @@ function getDirection(message, incomingLeft, layout) {
   const difference = getMarginDifference(message, layout);
   if (incomingLeft !== undefined) {
     const indent = (message.left - incomingLeft) / layout.fontSize;
-    if (indent < 0.8) return 'incoming';
+    if (indent < MAX_INCOMING_INDENT) return 'incoming';
     if (difference > -MIN_MARGIN_DIFFERENCE) return 'outgoing';
-    return indent < 1.6 ? 'incoming' : 'unknown';
+    return indent < MAX_EMOJI_INDENT ? 'incoming' : 'unknown';
   }
   // Beside an avatar, a wide incoming bubble is also closer to the right.
   const isAmbiguous = message.left < MAX_AVATAR_COLUMN_LEFT * layout.width && !isAtRightEdge(message, layout);
@@ -53,7 +56,8 @@ function isSingleColumn(messages, directions, layout) {
   if (directions.some((direction, index) => direction === 'outgoing' && messages[index].hasWord))
     return false;
   return (
-    layout.hasNames || messages.some((message) => message.hasWord && getRightMargin(message, layout) < 0.07)
+    layout.hasNames ||
+    messages.some((message) => message.hasWord && getRightMargin(message, layout) < MIN_BUBBLE_MARGIN)
   );
 }
 

@@ -1,32 +1,34 @@
 const CHARACTERS_PER_EDIT = 8;
 const MIN_CLIPPED_KEY_LENGTH = 4;
+const MAX_CLIPPED_HEIGHT_RATIO = 0.7;
+const MAX_DAMAGE_RATIO = 0.4;
 const NUMBER_PATTERN = /\b\d+\b/g;
 
 /** Returns the text of `line` without spaces and with characters that OCR confuses made equal. */
 export function createComparisonKey({ text, normalizedText }) {
-  const key = normalizedText.replace(/ /g, '').replace(/[i1]/g, 'l').replace(/0/g, 'o').replace(/rn/g, 'm');
+  const key = normalizedText.replace(/ /g, '').replace(/[i1]/g, 'l').replace(/0/g, 'o');
   return key === '' ? text : key;
 }
 
 /** Tells whether the Levenshtein distance between `first` and `second` is at most `maxDistance`. */
 function isWithinDistance(first, second, maxDistance) {
   if (Math.abs(first.length - second.length) > maxDistance) return false;
-  let previousRow = Array.from({ length: second.length + 1 }, (_, index) => index);
-  for (let row = 1; row <= first.length; row += 1) {
-    const currentRow = new Array(second.length + 1).fill(Infinity);
-    currentRow[0] = row;
-    let minDistance = row;
-    // Cells farther than `maxDistance` from the diagonal always exceed it.
-    const lastColumn = Math.min(second.length, row + maxDistance);
-    for (let column = Math.max(1, row - maxDistance); column <= lastColumn; column += 1) {
-      const substitution = previousRow[column - 1] + (first[row - 1] === second[column - 1] ? 0 : 1);
-      currentRow[column] = Math.min(substitution, previousRow[column] + 1, currentRow[column - 1] + 1);
-      minDistance = Math.min(minDistance, currentRow[column]);
+  // Ukkonen's algorithm: for each diagonal, the farthest index of `first` that `distance` edits reach.
+  const origin = maxDistance + 1;
+  let reach = new Array(2 * origin + 1).fill(-Infinity);
+  reach[origin] = -1;
+  for (let distance = 0; distance <= maxDistance; distance += 1) {
+    const previousReach = reach;
+    reach = previousReach.slice();
+    for (let diagonal = -distance; diagonal <= distance; diagonal += 1) {
+      const slot = origin + diagonal;
+      let index = Math.max(previousReach[slot] + 1, previousReach[slot - 1], previousReach[slot + 1] + 1);
+      while (index < first.length && first[index] === second[index + diagonal]) index += 1;
+      reach[slot] = index;
     }
-    if (minDistance > maxDistance) return false;
-    previousRow = currentRow;
+    if (reach[origin + second.length - first.length] >= first.length) return true;
   }
-  return previousRow[second.length] <= maxDistance;
+  return false;
 }
 
 /** A partly visible bubble can get the wrong direction, so the same position also counts. */
@@ -54,18 +56,18 @@ export function isSameLine(first, second) {
   );
 }
 
-/** Tells whether `edgeLine`, the first or last of a screenshot, could be `fullLine` with part cut off. */
-export function isClippedLine(edgeLine, fullLine) {
-  if (!edgeLine || !fullLine || !isSameSide(edgeLine, fullLine)) return false;
+/** Tells whether `line` could be `fullLine`, badly misread or clipped at the edge of a screenshot. */
+export function isDamagedLine(line, fullLine) {
+  if (!line || !fullLine || !isSameSide(line, fullLine)) return false;
   const isCutHorizontally =
-    edgeLine.height < 0.7 * fullLine.height &&
-    Math.abs(edgeLine.left - fullLine.left) < fullLine.height &&
-    Math.abs(edgeLine.right - fullLine.right) < 2 * fullLine.height;
+    line.height < MAX_CLIPPED_HEIGHT_RATIO * fullLine.height &&
+    Math.abs(line.left - fullLine.left) < fullLine.height &&
+    Math.abs(line.right - fullLine.right) < 2 * fullLine.height;
   if (isCutHorizontally) return true;
-  if (edgeLine.key.length < MIN_CLIPPED_KEY_LENGTH || hasDifferentNumbers(edgeLine, fullLine)) return false;
+  if (line.key.length < MIN_CLIPPED_KEY_LENGTH || hasDifferentNumbers(line, fullLine)) return false;
   return (
-    fullLine.key.startsWith(edgeLine.key) ||
-    fullLine.key.endsWith(edgeLine.key) ||
-    isWithinDistance(edgeLine.key, fullLine.key, Math.floor(fullLine.key.length * 0.4))
+    fullLine.key.startsWith(line.key) ||
+    fullLine.key.endsWith(line.key) ||
+    isWithinDistance(line.key, fullLine.key, Math.floor(fullLine.key.length * MAX_DAMAGE_RATIO))
   );
 }

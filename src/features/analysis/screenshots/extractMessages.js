@@ -1,5 +1,5 @@
 import { assignDirections } from './assignDirections';
-import { estimateBodyFontSize } from './fontSize';
+import { measureMessageText } from './fontSize';
 import { groupMessages } from './groupMessages';
 import { readLines } from './readLines';
 import { removeFooter } from './removeFooter';
@@ -14,7 +14,7 @@ import { PLACEHOLDER_PATTERN } from './vocabulary';
 
 function extractFramedMessages(allLines, screenshot) {
   const { lines: paneLines, width } = removeSidebar(allLines, screenshot);
-  const layout = { width, height: screenshot.height, fontSize: estimateBodyFontSize(paneLines, width) };
+  const layout = { width, height: screenshot.height, ...measureMessageText(paneLines, width) };
 
   const conversationLines = removeFooter(removeHeader(paneLines, layout), layout);
   const textLines = removeFragments(removeMetadata(conversationLines, layout), layout);

@@ -23,16 +23,24 @@ export function estimateTextWidth(text) {
   return width;
 }
 
-/** Returns the font size of message text: the median of `lines`, weighted by their length. */
-export function estimateBodyFontSize(lines, width) {
-  const textLines = lines.filter((line) => line.hasWord && !line.isMetadata);
-  const sideLines = textLines.filter((line) => !isCentered(line, { width }));
-  const samples = [sideLines, textLines, lines].find((candidates) => candidates.length > 0) ?? [];
+/** Returns the median of `property` over `lines`. Long lines weigh more, as short ones are often labels. */
+function getWeightedMedian(lines, property) {
   const getWeight = (line) => Math.min(line.text.length, MAX_LINE_WEIGHT) ** 2;
-  let remainingWeight = samples.reduce((total, line) => total + getWeight(line), 0) / 2;
-  for (const line of [...samples].sort((a, b) => b.fontSize - a.fontSize)) {
+  let remainingWeight = lines.reduce((total, line) => total + getWeight(line), 0) / 2;
+  for (const line of [...lines].sort((a, b) => b[property] - a[property])) {
     remainingWeight -= getWeight(line);
-    if (remainingWeight <= 0) return line.fontSize;
+    if (remainingWeight <= 0) return line[property];
   }
   return 0;
+}
+
+/** Returns the `{fontSize, textHeight}` of message text. Centered lines are usually notices. */
+export function measureMessageText(lines, width) {
+  const textLines = lines.filter((line) => line.hasWord && !line.isMetadata);
+  const sideLines = textLines.filter((line) => !isCentered(line, { width }));
+  const samples = [sideLines, textLines].find((candidates) => candidates.length > 0) ?? lines;
+  return {
+    fontSize: getWeightedMedian(samples, 'fontSize'),
+    textHeight: getWeightedMedian(samples, 'height'),
+  };
 }

@@ -1,9 +1,13 @@
 import { estimateTextWidth } from './fontSize';
-import { getPitch, groupConsecutive, isCentered } from './geometry';
-import { MAX_WRAP_PITCH } from './senderLabels';
+import {
+  getLongestLine,
+  getPitch,
+  groupConsecutive,
+  isCentered,
+  MAX_EMOJI_INDENT,
+  MAX_WRAP_PITCH,
+} from './geometry';
 
-// An emoji that OCR did not read indents a line by about 1.3.
-const MAX_INDENT = 1.6;
 const MAX_TIMESTAMP_GAP = 2.5;
 const MIN_WRAP_RATIO = 0.8;
 
@@ -15,7 +19,7 @@ function isContinuation(previousLine, line, layout) {
     if (previousLine.right + firstWordWidth < MIN_WRAP_RATIO * layout.width) return false;
   }
   return (
-    Math.abs(previousLine.left - line.left) < MAX_INDENT * layout.fontSize ||
+    Math.abs(previousLine.left - line.left) < MAX_EMOJI_INDENT * layout.fontSize ||
     (isCentered(previousLine, layout) && isCentered(line, layout))
   );
 }
@@ -25,15 +29,14 @@ function createMessage(lines, layout) {
   const textRight = lines.reduce((right, line) => Math.max(right, line.right), -Infinity);
   // A timestamp inside the bubble shows where the bubble ends.
   const isTimestampInBubble = timestamp && timestamp.left - textRight < MAX_TIMESTAMP_GAP * layout.fontSize;
-  const longestLine = lines.reduce((longest, line) =>
-    line.text.length > longest.text.length ? line : longest,
-  );
+  const longestLine = getLongestLine(lines);
   return {
     lines,
     top: lines[0].top,
     left: lines.reduce((left, line) => Math.min(left, line.left), Infinity),
     right: isTimestampInBubble ? Math.max(textRight, timestamp.right) : textRight,
     fontSize: longestLine.fontSize,
+    height: longestLine.height,
     hasWord: longestLine.hasWord,
     hasTimestamp: timestamp !== undefined,
   };

@@ -1,13 +1,10 @@
 import { alignLines } from './alignLines';
 import { createComparisonKey } from './compareLines';
 import { groupConsecutive } from './geometry';
+import { findSimilarLines, indexLines } from './lineIndex';
 
 // The first lines of a screenshot can be clipped or left over from the header.
-const LEADING_LINE_COUNT = 3;
-const AFFIX_LENGTH = 6;
-
-/** One OCR error leaves the start or the end of a line intact, so both serve as index keys. */
-const getAffixes = ({ key }) => [key.slice(0, AFFIX_LENGTH), key.slice(-AFFIX_LENGTH)];
+const LEADING_LINE_COUNT = 4;
 
 /** A segment is a contiguous part of the conversation, as lines: a bubble can span two screenshots. */
 function createSegment(messages, pickIndex) {
@@ -24,33 +21,25 @@ function createSegment(messages, pickIndex) {
       directionWeight: direction === 'unknown' ? 0 : messageLines.length,
     })),
   );
-  return { pickIndex, lines, affixIndex: new Map() };
-}
-
-/** Adds the lines of `segment` from `startIndex` on to its map from affix to line indexes. */
-function indexLines(segment, startIndex) {
-  for (let index = startIndex; index < segment.lines.length; index += 1) {
-    for (const affix of getAffixes(segment.lines[index])) {
-      if (!segment.affixIndex.has(affix)) segment.affixIndex.set(affix, new Set());
-      segment.affixIndex.get(affix).add(index);
-    }
-  }
+  return { pickIndex, lines };
 }
 
 /** Returns the best `{upper, upperStart, lines, score}` for which `lower` starts inside `upper`, or null. */
-function findOverlap(lower, segments) {
-  const leadingAffixes = lower.lines.slice(0, LEADING_LINE_COUNT).map(getAffixes);
+function findOverlap(lower, segments, lineIndex) {
   let best = null;
-  for (const upper of segments) {
-    if (upper === lower) continue;
-    leadingAffixes.forEach((affixes, lowerStart) => {
-      for (const affix of affixes) {
-        upper.affixIndex.get(affix)?.forEach((upperStart) => {
-          const alignment = alignLines(upper.lines, upperStart, lower.lines, lowerStart);
-          if (alignment && alignment.score > (best?.score ?? 0)) best = { ...alignment, upper, upperStart };
-        });
+  for (let lowerStart = 0; lowerStart < Math.min(LEADING_LINE_COUNT, lower.lines.length); lowerStart += 1) {
+    for (const { segment: upper, index: upperStart } of findSimilarLines(
+      lineIndex,
+      lower.lines,
+      lowerStart,
+    )) {
+      const isInsideBest = upper === best?.upper && upperStart - lowerStart === best.offset;
+      if (upper === lower || !segments.has(upper) || isInsideBest) continue;
+      const alignment = alignLines(upper.lines, upperStart, lower.lines, lowerStart);
+      if (alignment && alignment.score > (best?.score ?? 0)) {
+        best = { ...alignment, upper, upperStart, offset: upperStart - lowerStart };
       }
-    });
+    }
   }
   return best;
 }
@@ -70,19 +59,21 @@ function joinMessages(lines) {
  */
 export function mergeScreenshots(messageLists) {
   const segments = new Set(messageLists.map(createSegment));
-  segments.forEach((segment) => indexLines(segment, 0));
+  const lineIndex = new Map();
+  segments.forEach((segment) => indexLines(lineIndex, segment, 0));
 
   // The strongest overlaps are merged first, so that a repeated sentence cannot override them.
   const candidates = [...segments]
-    .map((segment) => ({ segment, score: findOverlap(segment, segments)?.score ?? 0 }))
+    .map((segment) => ({ segment, score: findOverlap(segment, segments, lineIndex)?.score ?? 0 }))
+    .filter(({ score }) => score > 0)
     .sort((a, b) => b.score - a.score || b.segment.pickIndex - a.segment.pickIndex);
   for (const { segment } of candidates) {
-    const overlap = findOverlap(segment, segments);
+    const overlap = findOverlap(segment, segments, lineIndex);
     if (!overlap) continue;
     const { upper, upperStart, lines } = overlap;
     upper.lines = upper.lines.slice(0, upperStart).concat(lines);
     upper.pickIndex = Math.min(upper.pickIndex, segment.pickIndex);
-    indexLines(upper, upperStart);
+    indexLines(lineIndex, upper, upperStart);
     segments.delete(segment);
   }
   return [...segments].sort((a, b) => a.pickIndex - b.pickIndex).flatMap(({ lines }) => joinMessages(lines));

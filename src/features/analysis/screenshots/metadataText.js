@@ -1,8 +1,8 @@
 import { normalizeText } from './normalizeText';
 import { METADATA_WORDS, TIME_PREPOSITIONS } from './vocabulary';
 
-// OCR often reads the colon as another separator, and delivery ticks as "v", "w" or symbols.
-const TIME = String.raw`(?:[01]?\d|2[0-3])(?:[:.][0-5]\d(?: ?[ap]\.? ?m\.?)?|[-,]?[0-5]\d ?[ap]\.? ?m\.?)`;
+// In small text, OCR often misreads the colon and the M of "PM", and reads ticks as letters or symbols.
+const TIME = String.raw`(?:[01]?\d|2[0-3])(?:[:.][0-5]\d(?: ?[ap]\.? ?[muv]\.?)?|[-,]?[0-5]\d ?[ap]\.? ?[muv]\.?)`;
 const TICKS = String.raw`(?: ?[✓✔√/\\@&»«©®~|vwyji]){1,4}`;
 const TRAILING_TIME_PATTERN = new RegExp(String.raw`(?:^|[\s?!)…]|\D[.,])(${TIME}(${TICKS})?)$`, 'i');
 const MAX_TRAILING_TIME_LENGTH = 24;

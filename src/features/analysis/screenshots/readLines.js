@@ -11,11 +11,7 @@ const isUsableFrame = (frame) =>
 
 /** Returns a line with the properties that depend on `rawText` and, if it is given, on `frame`. */
 export function createLine(rawText, frame) {
-  // In sans-serif fonts, OCR reads the word "I" as a vertical bar.
-  const text = rawText
-    .replace(/\s{2,}|[^\S ]/g, ' ')
-    .replace(/(^| )\|(?= [a-z])/g, '$1I')
-    .trim();
+  const text = rawText.replace(/\s{2,}|[^\S ]/g, ' ').trim();
   const normalizedText = normalizeText(text);
   const words = normalizedText.split(' ');
   const trailingTime = findTrailingTime(text);

@@ -1,10 +1,12 @@
-import { getPitch, getRelativeSize, groupRows, isAligned, isCentered } from './geometry';
+import { getLongestLine, getPitch, getRelativeSize, groupRows, isAligned, isCentered } from './geometry';
 import { isNameText } from './senderLabels';
 import { PRESENCE_PATTERN, SHORT_REPLIES } from './vocabulary';
 
 const MAX_STATUS_BAR_OFFSET = 2.6;
 const MAX_HEADER_OFFSET = 9;
+const MAX_ROW_PITCH = 0.8;
 const MAX_SUBTITLE_PITCH = 1.9;
+const MAX_SUBTITLE_TO_TITLE_RATIO = 0.87;
 const MAX_SMALL_TEXT_SIZE = 0.92;
 const MIN_LARGE_TEXT_SIZE = 1.1;
 const MAX_TITLE_WORD_COUNT = 7;
@@ -18,7 +20,9 @@ const INDICATOR_PATTERN = /\d ?%|\b(?:[345]G|LTE)\b/;
 const BACK_ARROW_PATTERN = /^[<‹〈←€](?: |$)/;
 
 const isSmall = (line, layout) => getRelativeSize(line, layout) < MAX_SMALL_TEXT_SIZE;
-const isPresence = (line, layout) => isSmall(line, layout) && PRESENCE_PATTERN.test(line.normalizedText);
+// "online" in the size of message text is a message.
+const isPresence = (line, layout) =>
+  PRESENCE_PATTERN.test(line.normalizedText) && (isSmall(line, layout) || /\d/.test(line.text));
 
 /** Returns the lines of the status bar: a clock or an indicator at the top, with no message beside it. */
 function findStatusBar(lines, layout) {
@@ -29,10 +33,11 @@ function findStatusBar(lines, layout) {
       (isIndicator(line) || (!line.hasWord && CLOCK_PATTERN.test(line.text))),
   );
   if (!anchor) return [];
-  const rowLines = lines.filter((line) => getPitch(anchor, line, layout) < 0.8);
+  const rowLines = lines.filter((line) => getPitch(anchor, line, layout) < MAX_ROW_PITCH);
+  // A timestamp follows its message, so text to the right of a clock is not one.
   const isMessage = (line) =>
+    line.left <= anchor.left &&
     !line.isMetadata &&
-    !isIndicator(line) &&
     !isSmall(line, layout) &&
     (line.hasWord || SHORT_REPLIES.has(line.words[0]));
   // A carrier's name is a word too, but it comes with indicators.
@@ -40,8 +45,10 @@ function findStatusBar(lines, layout) {
 }
 
 function isSubtitle(line, title, layout) {
-  if (getPitch(title, line, layout) > MAX_SUBTITLE_PITCH || !isSmall(line, layout)) return false;
-  return isPresence(line, layout) || isAligned(line.left, title.left, layout) || isCentered(line, layout);
+  if (getPitch(title, line, layout) > MAX_SUBTITLE_PITCH) return false;
+  const isUnderTitle = isAligned(line.left, title.left, layout) || isCentered(line, layout);
+  const isSmaller = isSmall(line, layout) || line.fontSize < MAX_SUBTITLE_TO_TITLE_RATIO * title.fontSize;
+  return isPresence(line, layout) || (isUnderTitle && isSmaller);
 }
 
 /** A cropped screenshot starts with a message, so a title needs evidence besides being first. */
@@ -74,7 +81,7 @@ export function removeHeader(lines, layout) {
   const followingLines = remainingLines.slice(
     remainingLines.findLastIndex((line) => titleRow.includes(line)) + 1,
   );
-  const title = titleRow.findLast((line) => line.hasWord);
+  const title = getLongestLine(titleRow);
   const conversationLines = followingLines.filter((line) => !isSubtitle(line, title, layout));
   const hasPresence = [title, ...followingLines].some(
     (line) => getPitch(title, line, layout) <= MAX_SUBTITLE_PITCH && isPresence(line, layout),

@@ -26,7 +26,7 @@ function isMetadataLine(line, isInline, lineAbove, layout) {
     return true;
   // Directly below a line, aligned text is its continuation, as in "see you on" and "Friday".
   if (lineAbove && getPitch(lineAbove, line, layout) < MAX_TIMESTAMP_PITCH) {
-    return !isAligned(lineAbove.left, line.left, layout);
+    return /\d/.test(line.text) && !isAligned(lineAbove.left, line.left, layout);
   }
   return isCentered(line, layout);
 }

@@ -1,9 +1,7 @@
-import { getPitch, getRelativeSize, isAligned } from './geometry';
+import { getPitch, getRelativeSize, isAligned, MAX_WRAP_PITCH } from './geometry';
 import { isMetadataText } from './metadataText';
 import { SHORT_REPLIES, TIME_PREPOSITIONS } from './vocabulary';
 
-// Wrapped lines are closer together than this, and the texts of two bubbles are farther apart.
-export const MAX_WRAP_PITCH = 1.7;
 const MAX_LABEL_PITCH = 1.95;
 const MAX_LABEL_SIZE = 0.85;
 const MAX_HEADING_WORD_COUNT = 3;
@@ -20,7 +18,8 @@ const NAME_PATTERN = new RegExp(
 export const isNameText = (text) => text.length <= 40 && NAME_PATTERN.test(text);
 
 const isName = (line) => isNameText(line.text) && !SHORT_REPLIES.has(line.words[0]);
-const hasTime = (line) => Boolean(line.timestamp || line.trailingTime);
+const hasTime = ({ timestamp, trailingTime }) =>
+  Boolean(timestamp || (trailingTime && !trailingTime.followsPreposition));
 
 const startsParagraph = (lines, index, layout) =>
   index === 0 || getPitch(lines[index - 1], lines[index], layout) > MAX_WRAP_PITCH;
@@ -44,7 +43,7 @@ function precedesText(lines, index, layout) {
 
 /** A heading is a name and a time on one row, as in "sam Today at 9:41". */
 function isHeadingText(line) {
-  if (line.timestamp) return line.timestamp.isInline && line.words.length <= MAX_HEADING_WORD_COUNT;
+  if (line.timestamp?.isInline) return line.words.length <= MAX_HEADING_WORD_COUNT;
   if (!line.trailingTime) return false;
   const nameWordCount = line.words.findIndex((_, index) =>
     isMetadataText(line.text, line.words.slice(index)),
@@ -78,16 +77,19 @@ function findNames(lines, layout) {
   const smallNames = lines.filter(
     (line) => isCandidate(line) && getRelativeSize(line, layout) < MAX_LABEL_SIZE,
   );
-  // Apps that put the name inside the bubble also put a timestamp there.
-  const leadingNames = lines.filter(
-    (line, index) =>
-      isCandidate(line) &&
+  const leadingIndexes = [...lines.keys()].filter(
+    (index) =>
+      isCandidate(lines[index]) &&
       precedesText(lines, index, layout) &&
-      getRelativeSize(lines[index + 1], layout) > MAX_LABEL_SIZE &&
-      hasTime(lines[findParagraphEnd(lines, index + 1, layout)]),
+      getRelativeSize(lines[index + 1], layout) > MAX_LABEL_SIZE,
   );
-  // One capitalized first line may be the start of a message; several indicate a group chat.
-  const names = [...smallNames, ...(smallNames.length + leadingNames.length > 1 ? leadingNames : [])];
+  // One capitalized first line may be the start of a message. Several indicate a group chat, if their
+  // bubbles have timestamps: apps that put the name inside the bubble also put the time there.
+  const timedIndexes = leadingIndexes.filter((index) =>
+    hasTime(lines[findParagraphEnd(lines, index + 1, layout)]),
+  );
+  const isGroupChat = timedIndexes.length > 0 && smallNames.length + leadingIndexes.length > 1;
+  const names = [...smallNames, ...(isGroupChat ? leadingIndexes.map((index) => lines[index]) : [])];
   const nameTexts = new Set(names.map((line) => line.text));
   return lines.filter((line) => !line.timestamp && nameTexts.has(line.text));
 }
