@@ -6,6 +6,8 @@ import { throwIfCancelled } from './SyncError';
 // Bounds how long one write holds the repository's task queue, which the screens share.
 const STORE_BATCH_SIZE = 50;
 
+const listIds = (records) => records.map((record) => record.id);
+
 async function storeEnvelopes({ records, store, key, signal, yieldToUi }, collection, envelopes) {
   const remoteRecords = [];
   const failedIds = [];
@@ -16,10 +18,14 @@ async function storeEnvelopes({ records, store, key, signal, yieldToUi }, collec
     else failedIds.push(envelope.id);
   }
   throwIfCancelled(signal);
-  await records.replication.applyRemote(collection, remoteRecords);
-  const result = { succeededIds: remoteRecords.map((record) => record.id), failedIds };
+  const storedRecords = await records.replication.applyRemote(collection, remoteRecords);
+  const { undecryptableIds, rejectedIds } = store.getCheckpoint();
   await store.updateCheckpoint({
-    undecryptableIds: updateReportedIds(store.getCheckpoint().undecryptableIds, result),
+    undecryptableIds: updateReportedIds(undecryptableIds, {
+      succeededIds: listIds(remoteRecords),
+      failedIds,
+    }),
+    rejectedIds: updateReportedIds(rejectedIds, { succeededIds: listIds(storedRecords) }),
   });
 }
 

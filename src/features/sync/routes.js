@@ -1,1 +1,4 @@
-export const syncRoutes = [];
+export const syncRoutes = [
+  { name: 'Sync', getComponent: () => require('./SyncScreen').SyncScreen },
+  { name: 'SyncJoin', getComponent: () => require('./JoinScreen').JoinScreen },
+];

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Sheet } from '../../components/Sheet';
+import { useInterruption } from '../../components/useInterruption';
+import { useServices } from '../../core/CoreContext';
+import { splitSyncCode } from '../../core/sync/syncCode';
+import { Banner } from '../../ui/Banner';
+import { Button, ButtonRow } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Paragraph } from '../../ui/Paragraph';
+import { Inline } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { useToast } from '../../ui/Toast';
+import { SPACING } from '../../ui/tokens';
+
+function SyncCodeCard({ blocks }) {
+  // Screen readers spell separated characters instead of pronouncing a block as a word.
+  const spelledCode = blocks.map((block) => [...block].join(' ')).join(', ');
+  return (
+    <Card accessible role="img" aria-label={spelledCode} testID="syncCode">
+      <Inline wraps style={styles.grid}>
+        {blocks.map((block, index) => (
+          <Text key={index} variant="title" align="center" style={styles.block}>
+            {block}
+          </Text>
+        ))}
+      </Inline>
+    </Card>
+  );
+}
+
+/** Shows `code` until it is dismissed or the user leaves the app, so each viewing needs authentication. */
+export function SyncCodeSheet({ code, onClose }) {
+  const { t } = useTranslation();
+  const { clipboard } = useServices();
+  const showToast = useToast();
+  const blocks = code ? splitSyncCode(code) : [];
+  useInterruption(onClose);
+
+  const copyCode = () =>
+    clipboard.copyText(blocks.join('-')).then(
+      () => showToast({ message: t('common.copied') }),
+      () => showToast({ icon: 'alert', message: t('sync.code.copyFailed') }),
+    );
+
+  return (
+    <Sheet isOpen={Boolean(code)} title={t('sync.code.title')} onClose={onClose}>
+      <Paragraph>{t('sync.code.recovery')}</Paragraph>
+      <SyncCodeCard blocks={blocks} />
+      <Banner icon="eye" color="moderate" message={t('sync.code.warning')} />
+      <ButtonRow>
+        <Button label={t('common.copy')} icon="copy" variant="tinted" onPress={copyCode} />
+        <Button label={t('sync.code.saved')} onPress={onClose} />
+      </ButtonRow>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { columnGap: 0, rowGap: SPACING.md, justifyContent: 'center' },
+  block: { minWidth: '24%', flexGrow: 1, letterSpacing: 1 },
+});
