@@ -62,6 +62,25 @@ describe('examples', () => {
     expect(parseScreenshots([earlier, later])).toEqual(CONVERSATION);
   });
 
+  test('does not take the last line of a clipped outgoing bubble for the incoming column', () => {
+    const messages = [
+      outgoing('I only said that I would think about it first'),
+      outgoing('You know that I never promised it'),
+    ];
+    const [, ...visibleLines] = layOutBubbles(messages);
+    const directions = parseScreenshots([cropToLines(visibleLines)]).map(({ direction }) => direction);
+    expect(directions).not.toContain('incoming');
+  });
+
+  test.each([15, 23])('merges a line of %i letters with a reading that has one more', (length) => {
+    const text = 'whydidyounotanswerthephone'.slice(0, length);
+    const [earlier, later] = [
+      [CONVERSATION[0], outgoing(text)],
+      [outgoing(`x${text}`), CONVERSATION[2]],
+    ];
+    expect(parseMessageLists(earlier, later)).toHaveLength(3);
+  });
+
   test('keeps a line that OCR read in only one screenshot', () => {
     const later = CONVERSATION.filter((_, index) => index !== 0 && index !== 2);
     expect(parseMessageLists(CONVERSATION.slice(0, 4), later)).toEqual(CONVERSATION);

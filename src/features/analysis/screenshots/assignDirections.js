@@ -2,8 +2,9 @@ import { isAligned, MAX_EMOJI_INDENT } from './geometry';
 
 // Ratios of the screenshot's width.
 const MIN_MARGIN_DIFFERENCE = 0.04;
-const MAX_INCOMING_LEFT = 0.3;
-const MAX_AVATAR_COLUMN_LEFT = 0.22;
+// Between these two, text can be a wide outgoing bubble or an incoming one beside an avatar.
+const MIN_OUTGOING_LEFT = 0.17;
+const MAX_INCOMING_LEFT = 0.235;
 const MAX_OUTGOING_MARGIN = 0.09;
 const MIN_BUBBLE_MARGIN = 0.07;
 // In multiples of the font size.
@@ -16,21 +17,20 @@ const getMarginDifference = (message, layout) =>
   message.left / layout.width - getRightMargin(message, layout);
 
 const isAtRightEdge = (message, layout) =>
-  getRightMargin(message, layout) < MAX_OUTGOING_MARGIN &&
-  getMarginDifference(message, layout) > MIN_MARGIN_DIFFERENCE;
+  getRightMargin(message, layout) < MAX_OUTGOING_MARGIN && message.left > MIN_OUTGOING_LEFT * layout.width;
 
 /** Returns the x at which all incoming text starts, or undefined if no message shows it. */
 function findIncomingLeft(messages, layout) {
   // A short paragraph of a wide outgoing bubble is also closer to the left, but starts where that bubble does.
-  const wideOutgoingMessages = messages.filter(
-    (message) => isAtRightEdge(message, layout) && message.left < MAX_INCOMING_LEFT * layout.width,
-  );
+  const outgoingMessages = messages.filter((message) => isAtRightEdge(message, layout));
+  // The first message may be only the last line of such a bubble.
+  const getMaxLeft = (index) => (index === 0 ? MIN_OUTGOING_LEFT : MAX_INCOMING_LEFT) * layout.width;
   const lefts = messages
     .filter(
-      (message) =>
-        message.left < MAX_INCOMING_LEFT * layout.width &&
+      (message, index) =>
+        message.left < getMaxLeft(index) &&
         getMarginDifference(message, layout) < -MIN_MARGIN_DIFFERENCE &&
-        !wideOutgoingMessages.some((other) => isAligned(other.left, message.left, layout)),
+        !outgoingMessages.some((other) => isAligned(other.left, message.left, layout)),
     )
     .map((message) => message.left)
     .sort((a, b) => a - b);
@@ -38,6 +38,7 @@ function findIncomingLeft(messages, layout) {
 }
 
 function getDirection(message, incomingLeft, layout) {
+  if (isAtRightEdge(message, layout)) return 'outgoing';
   const difference = getMarginDifference(message, layout);
   if (incomingLeft !== undefined) {
     const indent = (message.left - incomingLeft) / layout.fontSize;
@@ -46,7 +47,7 @@ function getDirection(message, incomingLeft, layout) {
     return indent < MAX_EMOJI_INDENT ? 'incoming' : 'unknown';
   }
   // Beside an avatar, a wide incoming bubble is also closer to the right.
-  const isAmbiguous = message.left < MAX_AVATAR_COLUMN_LEFT * layout.width && !isAtRightEdge(message, layout);
+  const isAmbiguous = message.left < MAX_INCOMING_LEFT * layout.width;
   return difference > MIN_MARGIN_DIFFERENCE && !isAmbiguous ? 'outgoing' : 'unknown';
 }
 
