@@ -1,3 +1,3 @@
-export function summarizeAttempt({ area, state, total, completedAt }) {
-  return { area, state, total, completedAt };
+export function summarizeAttempt({ area, state, total, completedAt, answers = [] }) {
+  return { area, state, total, completedAt, answerCount: answers.length };
 }
