@@ -72,7 +72,7 @@ function createExpoCommand(usesStub) {
   const hostOption = options.localhost ? '--localhost' : '--lan';
   return {
     name: 'expo',
-    command: `node ${nodeOptions} node_modules/expo/bin/cli start dev --dev-client ${hostOption} --port ${expoPort}`,
+    command: `node ${nodeOptions} node_modules/expo/bin/cli start dev --dev-client --scheme evensay ${hostOption} --port ${expoPort}`,
     // Expo shows its QR code and key commands only when it owns the terminal.
     raw: true,
     env: {

@@ -9,6 +9,8 @@ const ALLOWED_MESSAGE_PATTERNS = [
   /"(?:shadow|textShadow)\*" style props are deprecated/,
   // React Navigation's stack asks for the native animation driver, which a browser lacks.
   /`useNativeDriver` is not supported/,
+  // The browser build of the bottom sheet looks up its scroll view after a screen unmounted it.
+  /could not find scrollable ref!/,
   // Chromium's software WebGL reports on Skia's drawing.
   /GL Driver Message .*GPU stall due to ReadPixels/,
 ];

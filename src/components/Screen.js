@@ -15,7 +15,6 @@ export function Screen({ scrollRef, children, ...frameProps }) {
         <KeyboardAwareScrollView
           ref={scrollRef}
           style={FILL}
-          tabIndex={0}
           bottomOffset={footerHeight + MIN_TARGET_SIZE}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"

@@ -82,7 +82,7 @@ export function ScreenFrame({
           offset={{ opened: footerBottom - SPACING.sm }}
           style={[styles.footer, { paddingBottom: footerBottom }]}
         >
-          <BottomFade />
+          <BottomFade fadeHeight={FOOTER_TOP_PADDING} opacity={footer ? 1 : 0.9} />
           {Boolean(footer) && (
             <Column
               gap="sm"

@@ -30,7 +30,7 @@ export function TopFade({ height }) {
     <LinearGradient
       colors={[
         getColorAt(0),
-        withOpacity(getColorAt(height * 0.75), 0.94),
+        withOpacity(getColorAt(height * 0.75), 0.98),
         withOpacity(getColorAt(height), 0),
       ]}
       locations={[0, 0.75, 1]}
@@ -39,15 +39,15 @@ export function TopFade({ height }) {
   );
 }
 
-/** Fades into the background colour, to dim content under a footer or the tab bar. */
-export function BottomFade() {
+/** Covers the content under a footer or the tab bar with the background colour, after a short fade. */
+export function BottomFade({ fadeHeight, opacity }) {
   const { background } = useTheme().colors;
+  const coverColor = withOpacity(background, opacity);
   return (
-    <LinearGradient
-      colors={[withOpacity(background, 0), withOpacity(background, 0.96), background]}
-      locations={[0, 0.16, 1]}
-      style={styles.fade}
-    />
+    <View style={styles.fade}>
+      <LinearGradient colors={[withOpacity(background, 0), coverColor]} style={{ height: fadeHeight }} />
+      <View style={{ flex: 1, backgroundColor: coverColor }} />
+    </View>
   );
 }
 
