@@ -12,11 +12,13 @@ import { useStorageAction } from './useStorageAction';
 /**
  * A screen that shows one stored record and can delete it, also when it is unreadable.
  * `children(record)` and `renderFooter(record)` draw it; `actions` precede the delete button.
+ * `getTitle(record)` replaces `title` once the record is loaded.
  */
 export function RecordScreen({
   collection,
   id,
   title,
+  getTitle = () => title,
   deleteTitle,
   deleteMessage,
   actions = [],
@@ -46,7 +48,7 @@ export function RecordScreen({
   return (
     <>
       {record ? (
-        <Screen title={title} actions={[...actions, deleteAction]} footer={renderFooter?.(record)}>
+        <Screen title={getTitle(record)} actions={[...actions, deleteAction]} footer={renderFooter?.(record)}>
           {children(record)}
         </Screen>
       ) : (
