@@ -15,7 +15,8 @@ export function PrivacySection() {
   const { settings } = useCore();
   const hasConsent = useSetting('aiConsent');
   const requestConsent = useRequestConsent();
-  const { mode, changeMode, isPaused, isPasscodeRequired } = useLockSetting();
+  const { mode, changeMode, hasPasscode, isPasscodeRequired } = useLockSetting();
+  const noPasscodeKey = mode === 'off' ? 'settings.lock.needsPasscode' : 'settings.lock.paused';
   return (
     <>
       <SectionTitle title={t('settings.sections.privacy')} />
@@ -30,7 +31,7 @@ export function PrivacySection() {
         <SwitchRow
           icon="fingerprint"
           title={t('settings.lock.title')}
-          subtitle={t(isPaused ? 'settings.lock.paused' : 'settings.lock.subtitle')}
+          subtitle={t(hasPasscode ? 'settings.lock.subtitle' : noPasscodeKey)}
           isOn={mode !== 'off'}
           onChange={(isOn) => changeMode(isOn ? 'afterOneMinute' : 'off')}
         />

@@ -16,15 +16,13 @@ const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({
   title: LANGUAGE_NAMES[value],
   accessibilityLanguage: value,
 }));
-const GENERAL_LINKS = [
-  { routeName: 'Help', icon: 'call', titleKey: 'help.title' },
-  {
-    routeName: 'Export',
-    icon: 'share',
-    titleKey: 'settings.export.title',
-    subtitleKey: 'settings.export.subtitle',
-  },
-];
+const HELP_LINK = { routeName: 'Help', icon: 'call', titleKey: 'help.title' };
+const EXPORT_LINK = {
+  routeName: 'Export',
+  icon: 'share',
+  titleKey: 'settings.export.title',
+  subtitleKey: 'settings.export.subtitle',
+};
 const ABOUT_LINKS = [
   { routeName: 'Privacy', icon: 'eye', titleKey: 'privacy.title', subtitleKey: 'privacy.subtitle' },
   { routeName: 'Disclaimer', icon: 'info', titleKey: 'settings.disclaimer' },
@@ -52,6 +50,7 @@ export function SettingsScreen({ navigation }) {
       <PrivacySection />
       <SectionTitle title={t('settings.sections.general')} />
       <RowGroup>
+        {renderLink(HELP_LINK)}
         <OptionRow
           icon="globe"
           title={t('settings.language')}
@@ -66,7 +65,7 @@ export function SettingsScreen({ navigation }) {
           value={theme}
           onChange={(value) => settings.update({ theme: value })}
         />
-        {GENERAL_LINKS.map(renderLink)}
+        {renderLink(EXPORT_LINK)}
       </RowGroup>
       <SectionTitle title={t('settings.sections.about')} />
       <RowGroup>{ABOUT_LINKS.map(renderLink)}</RowGroup>

@@ -39,7 +39,7 @@ export function useLockSetting() {
   return {
     mode,
     changeMode,
-    isPaused: mode !== 'off' && !hasPasscode,
+    hasPasscode,
     isPasscodeRequired: lastResult === 'no_passcode' && !hasPasscode,
   };
 }
