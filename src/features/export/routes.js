@@ -1,1 +1,4 @@
-export const exportRoutes = [];
+export const exportRoutes = [
+  { name: 'Export', getComponent: () => require('./PeriodExportScreen').PeriodExportScreen },
+  { name: 'ReportExport', getComponent: () => require('./ReportExportScreen').ReportExportScreen },
+];
