@@ -19,7 +19,7 @@ CREATE TABLE sync_group_devices (
 
 CREATE TABLE sync_records (
     group_id   bigint NOT NULL REFERENCES sync_groups,
-    sequence   bigint NOT NULL,
+    sequence   bigint NOT NULL CHECK (sequence > 0),
     updated_at timestamptz NOT NULL,
     id         uuid NOT NULL,
     deleted    boolean NOT NULL,
@@ -29,7 +29,9 @@ CREATE TABLE sync_records (
     PRIMARY KEY (id, group_id, collection)
 );
 
-CREATE INDEX sync_records_by_sequence ON sync_records (group_id, collection, sequence);
+-- The predicate is always true. It reserves this index for the queries that repeat it: without
+-- statistics, the planner would also use it to find one id, and so scan the collection on every write.
+CREATE INDEX sync_records_by_sequence ON sync_records (group_id, collection, sequence) WHERE sequence > 0;
 
 -- Ciphertext does not compress.
 ALTER TABLE sync_records ALTER COLUMN ciphertext SET STORAGE EXTERNAL;
@@ -129,7 +131,7 @@ BEGIN
     UPDATE sync_groups SET deleted = true, last_sequence = 0, byte_count = 0, last_used_on = NULL
     WHERE secret_hash = group_secret_hash RETURNING id INTO deleted_group_id;
 
-    DELETE FROM sync_records WHERE group_id = deleted_group_id;
+    DELETE FROM sync_records WHERE group_id = deleted_group_id AND sequence > 0;
     DELETE FROM sync_group_devices WHERE group_id = deleted_group_id;
 END
 $$;

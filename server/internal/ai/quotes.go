@@ -82,8 +82,8 @@ type foldedText struct {
 }
 
 func foldText(original string) foldedText {
-	var folded []byte
-	var originalOffsets []int
+	folded := make([]byte, 0, len(original))
+	originalOffsets := make([]int, 0, len(original))
 	for offset, character := range original {
 		folded = appendFoldedCharacter(folded, character)
 		for len(originalOffsets) < len(folded) {
@@ -96,6 +96,10 @@ func foldText(original string) foldedText {
 func appendFoldedCharacter(folded []byte, character rune) []byte {
 	if strings.ContainsRune(quotationMarks, character) {
 		return append(folded, '\'')
+	}
+	// Printable ASCII, which is most of any text, needs no Unicode table.
+	if character > ' ' && character <= '~' {
+		return append(folded, byte(unicode.ToLower(character)))
 	}
 	for _, component := range norm.NFKD.String(string(character)) {
 		if isVisible(component) {

@@ -38,17 +38,28 @@ func (s *Store) AuthenticateDevice(ctx context.Context, token string) (uuid.UUID
 		return deviceID, nil
 	}
 
-	deviceIDs, err := queryRows(ctx, s.pool, pgx.RowTo[uuid.UUID], `
-		WITH touched AS (
-			UPDATE devices SET last_seen_on = current_date WHERE token_hash = $1 AND last_seen_on < current_date
-		)
-		SELECT id FROM devices WHERE token_hash = $1`, tokenHash)
+	deviceID, err := s.deviceIDBatcher.submitInput(ctx, tokenHash)
 	if err != nil {
 		return uuid.Nil, err
 	}
-	if len(deviceIDs) == 0 {
+	if !deviceID.Valid {
 		return uuid.Nil, ErrUnknownToken
 	}
-	s.deviceIDCache.Add(string(tokenHash), deviceIDs[0])
-	return deviceIDs[0], nil
+	s.deviceIDCache.Add(string(tokenHash), deviceID.UUID)
+	return deviceID.UUID, nil
+}
+
+// findDeviceIDs also marks the devices as seen today. A locked row is being marked by another replica,
+// and waiting for it could deadlock.
+func (s *Store) findDeviceIDs(ctx context.Context, tokenHashes [][]byte) ([]uuid.NullUUID, error) {
+	return queryRows(ctx, s.pool, pgx.RowTo[uuid.NullUUID], `
+		WITH touched AS (
+			UPDATE devices SET last_seen_on = current_date WHERE id = ANY(ARRAY(
+				SELECT id FROM devices WHERE token_hash = ANY($1) AND last_seen_on < current_date
+				FOR UPDATE SKIP LOCKED
+			))
+		)
+		SELECT (SELECT id FROM devices WHERE token_hash = requested.token_hash)
+		FROM unnest($1::bytea[]) WITH ORDINALITY AS requested (token_hash, position)
+		ORDER BY position`, tokenHashes)
 }

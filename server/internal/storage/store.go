@@ -35,10 +35,11 @@ type Options struct {
 
 // Store is a connection pool to a migrated database. It is safe for concurrent use.
 type Store struct {
-	options       Options
-	pool          *pgxpool.Pool
-	deviceIDCache *expirable.LRU[string, uuid.UUID]
-	aiCallBatcher *batcher[uuid.UUID, bool]
+	options         Options
+	pool            *pgxpool.Pool
+	deviceIDCache   *expirable.LRU[string, uuid.UUID]
+	deviceIDBatcher *batcher[[]byte, uuid.NullUUID]
+	aiCallBatcher   *batcher[uuid.UUID, bool]
 }
 
 // Open connects to the database and applies pending migrations.
@@ -64,6 +65,7 @@ func Open(ctx context.Context, options Options) (*Store, error) {
 		pool:          pool,
 		deviceIDCache: expirable.NewLRU[string, uuid.UUID](deviceCacheSize, nil, deviceCacheTTL),
 	}
+	store.deviceIDBatcher = &batcher[[]byte, uuid.NullUUID]{processBatch: store.findDeviceIDs}
 	store.aiCallBatcher = &batcher[uuid.UUID, bool]{processBatch: store.reserveAICalls}
 	return store, nil
 }

@@ -1,6 +1,7 @@
 package storage
 
 import (
+	"slices"
 	"sync"
 	"sync/atomic"
 	"testing"
@@ -53,6 +54,45 @@ func TestConcurrentReservationsGetTheirOwnResults(t *testing.T) {
 	for index, callCount := range callCounts {
 		assert.EqualValues(t, min(callCount, testDeviceDailyLimit), allowedCounts[index].Load())
 	}
+}
+
+func TestTokenLookupKeepsTheOrderOfItsBatch(t *testing.T) {
+	store, _ := openTestStore(t)
+	tokenHashes := [][]byte{hashCredential([]byte("unknown"))}
+	expectedIDs := []uuid.NullUUID{{}}
+	for range 3 {
+		token, err := store.RegisterDevice(t.Context())
+		require.NoError(t, err)
+		deviceID, err := store.AuthenticateDevice(t.Context(), token)
+		require.NoError(t, err)
+		tokenHashes = slices.Insert(tokenHashes, 0, hashCredential([]byte(token)))
+		expectedIDs = slices.Insert(expectedIDs, 0, uuid.NullUUID{UUID: deviceID, Valid: true})
+	}
+
+	deviceIDs, err := store.findDeviceIDs(t.Context(), slices.Repeat(tokenHashes, 2))
+
+	require.NoError(t, err)
+	assert.Equal(t, slices.Repeat(expectedIDs, 2), deviceIDs)
+}
+
+func TestWriteDoesNotScanTheOtherRecordsOfItsGroup(t *testing.T) {
+	store, _ := openTestStore(t)
+	ctx, secret := t.Context(), SyncSecret("secret")
+	require.NoError(t, store.CreateSyncGroup(ctx, secret, uuid.New()))
+	transaction, err := store.pool.Begin(ctx)
+	require.NoError(t, err)
+	defer func() { assert.NoError(t, transaction.Rollback(ctx)) }()
+
+	_, err = transaction.Exec(ctx, `
+		SELECT put_sync_record($1, 'maps', gen_random_uuid(), now(), false, 'x', 1000) FROM generate_series(1, 100)`,
+		hashCredential(secret))
+
+	require.NoError(t, err)
+	var scannedRowCount int
+	require.NoError(t, transaction.QueryRow(ctx, `
+		SELECT seq_tup_read + idx_tup_fetch FROM pg_stat_xact_user_tables WHERE relname = 'sync_records'`,
+	).Scan(&scannedRowCount))
+	assert.Zero(t, scannedRowCount)
 }
 
 func TestPurgeDeletesOnlyGroupsUnusedFor24Months(t *testing.T) {

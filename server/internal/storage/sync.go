@@ -55,8 +55,9 @@ func (s *Store) DeleteSyncGroup(ctx context.Context, secret SyncSecret) error {
 
 // PutSyncRecord stores record unless the stored version is a tombstone or at least as new.
 func (s *Store) PutSyncRecord(ctx context.Context, secret SyncSecret, collection string, record SyncRecord) error {
+	// pgx sends a byte array as it is, but converts a uuid.UUID to text and back.
 	return s.executeStatement(ctx, "SELECT put_sync_record($1, $2, $3, $4, $5, $6, $7)",
-		hashCredential(secret), collection, record.ID, record.UpdatedAt, record.Deleted, record.Ciphertext,
+		hashCredential(secret), collection, [16]byte(record.ID), record.UpdatedAt, record.Deleted, record.Ciphertext,
 		MaxGroupBytes)
 }
 
@@ -95,6 +96,7 @@ func (s *Store) ListSyncRecords(
 				lead(sequence) OVER write_order IS NOT NULL AS has_next
 			FROM sync_records
 			WHERE group_id = $1 AND collection = $2 AND sequence > $3
+				AND sequence > 0 -- the predicate of sync_records_by_sequence
 			WINDOW write_order AS (ORDER BY sequence ROWS UNBOUNDED PRECEDING)
 			ORDER BY sequence LIMIT $4
 		) AS candidates
