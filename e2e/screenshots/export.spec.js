@@ -24,7 +24,7 @@ test('period', async ({ app }) => {
   await getControl(app, 'radio', 'export.period.custom').click();
   await app.capture('export-period-custom');
   await getControl(app, 'switch', 'export.period.tests').click();
-  await getControl(app, 'switch', 'export.period.sessions').click();
+  await getControl(app, 'switch', 'export.period.sessions').first().click();
   await app.capture('export-period-nothing-selected');
 });
 

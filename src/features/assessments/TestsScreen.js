@@ -37,6 +37,7 @@ export function TestsScreen({ navigation }) {
       const number = getResumeIndex(openAttempt.answerCount) + 1;
       return {
         subtitle: t('assessments.questionPosition', { number, total: QUESTION_COUNT }),
+        accessibilityHint: t('common.continue'),
         trailing: <Tag text={t('common.continue')} color={AREAS[area].color} />,
       };
     }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { Card } from '../../../ui/Card';
+import { withOpacity } from '../../../ui/colors';
 import { FILL, Inline } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles } from '../../../ui/theme';
@@ -123,7 +124,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   thumbCell: { ...overlay, ...centered, width: `${CELL_PERCENT}%`, pointerEvents: 'none' },
   thumb: { ...centered, width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE, borderRadius: RADII.pill },
   answeredThumb: { backgroundColor: colors.primary },
-  unansweredThumb: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.divider },
+  unansweredThumb: {
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: withOpacity(colors.textSecondary, 0.35),
+  },
   // The inset puts the slider's steps on the dots, allowing for the padding of its own track.
   sliderOverlay: { ...overlay, left: '4%', right: '4%' },
   endLabels: { paddingHorizontal: SPACING.sm },
