@@ -54,7 +54,7 @@ import TaskDone01Icon from '@hugeicons/core-free-icons/TaskDone01Icon';
 import Tick02Icon from '@hugeicons/core-free-icons/Tick02Icon';
 import Timer02Icon from '@hugeicons/core-free-icons/Timer02Icon';
 import Undo02Icon from '@hugeicons/core-free-icons/Undo02Icon';
-import Upload03Icon from '@hugeicons/core-free-icons/Upload03Icon';
+import Share03Icon from '@hugeicons/core-free-icons/Share03Icon';
 import UserGroupIcon from '@hugeicons/core-free-icons/UserGroupIcon';
 import ViewIcon from '@hugeicons/core-free-icons/ViewIcon';
 import VolumeHighIcon from '@hugeicons/core-free-icons/VolumeHighIcon';
@@ -114,7 +114,7 @@ export const ICONS = {
   search: Search01Icon,
   send: SentIcon,
   settings: Settings01Icon,
-  share: Upload03Icon,
+  share: Share03Icon,
   shield: Shield01Icon,
   smile: SmileIcon,
   sparkles: SparklesIcon,

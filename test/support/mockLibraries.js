@@ -6,15 +6,20 @@ jest.mock(
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 require('@shopify/react-native-skia/jestSetup.js');
 
-// The shipped mock never reports a dismissal, which Sheet waits for before it unmounts its content.
+// The shipped mock has no portal and never reports a dismissal; Sheet and SheetHost rely on both.
 jest.mock('@gorhom/bottom-sheet', () => {
+  const { Portal, PortalProvider } = require('@gorhom/portal');
   const shippedMock = require('@gorhom/bottom-sheet/mock');
   class BottomSheetModal extends shippedMock.BottomSheetModal {
     dismiss() {
       this.props.onDismiss();
     }
+
+    render() {
+      return <Portal>{this.props.children}</Portal>;
+    }
   }
-  return { ...shippedMock, BottomSheetModal };
+  return { ...shippedMock, BottomSheetModal, BottomSheetModalProvider: PortalProvider };
 });
 
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

@@ -3,6 +3,8 @@ import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { pressControl, renderApp, t } from '../../support/renderApp';
 import { stubServer } from '../../support/stubServer';
 
+jest.useFakeTimers();
+
 const readSettings = (services) => JSON.parse(services.storage.entries.get('settings'));
 
 async function completeOnboarding(consentButtonKey) {
