@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/Screen';
+import { useRequirePremium } from '../../components/usePremium';
+import { Button, ButtonRow } from '../../ui/Button';
+import { FamilyPremiumPreview } from './FamilyPremiumPreview';
+import { FigureSheet } from './figure/FigureSheet';
+import { useFigureLimitToast } from './figure/useFigureForm';
+import { FigureView, useListPreference } from './FigureView';
+import { LevelStepper } from './LevelStepper';
+import { MapSheets } from './maps/MapSheets';
+import { LEVELS, MAX_FIGURE_COUNT } from './model/constants';
+import { useMapChildren } from './useMapSummaries';
+
+export function MapScreen({ map, maps }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requirePremium = useRequirePremium();
+  const showFigureLimit = useFigureLimitToast();
+  const mapId = map.id;
+  const { children: figures } = useMapChildren(mapId, 'figure');
+  const [level, setLevel] = useState(LEVELS[0]);
+  const [isListShown, setIsListShown] = useListPreference();
+  // A sheet belongs to the map that it was opened for, and closes when sync deletes that map.
+  const [sheet, setSheet] = useState(null);
+  const openSheet = sheet?.mapId === mapId ? sheet.name : null;
+  const changeSheet = useCallback((name, figureId) => setSheet({ mapId, name, figureId }), [mapId]);
+  const editFigure = useCallback((figureId) => changeSheet('figure', figureId), [changeSheet]);
+
+  async function addFigure() {
+    if (figures.length >= MAX_FIGURE_COUNT) showFigureLimit();
+    else if (await requirePremium('family')) changeSheet('figure');
+  }
+
+  async function startReading() {
+    if (await requirePremium('family')) navigation.navigate('FamilyReading', { mapId, level });
+  }
+
+  const buttons = (
+    <ButtonRow>
+      <Button label={t('family.figure.add')} icon="add" variant="tinted" onPress={addFigure} />
+      <Button label={t('family.reading.start')} onPress={startReading} />
+    </ButtonRow>
+  );
+
+  return (
+    <>
+      <Screen
+        title={map.title}
+        titleAction={{
+          label: t('family.maps.open', { title: map.title }),
+          onPress: () => changeSheet('menu'),
+        }}
+        actions={[
+          {
+            icon: 'history',
+            label: t('family.history.title'),
+            onPress: () => navigation.navigate('FamilyHistory', { mapId, level }),
+          },
+        ]}
+      >
+        <FamilyPremiumPreview />
+        <LevelStepper level={level} onChange={setLevel} />
+        {/* A list can be several screens long, so its buttons come first. */}
+        {isListShown && buttons}
+        <FigureView
+          key={mapId}
+          figures={figures}
+          isListShown={isListShown}
+          onChangeView={setIsListShown}
+          onPressFigure={editFigure}
+        />
+        {!isListShown && buttons}
+      </Screen>
+      <FigureSheet
+        isOpen={openSheet === 'figure'}
+        mapId={mapId}
+        figureId={sheet?.figureId}
+        onClose={() => setSheet(null)}
+      />
+      <MapSheets map={map} maps={maps} openSheet={openSheet} onChangeSheet={changeSheet} />
+    </>
+  );
+}

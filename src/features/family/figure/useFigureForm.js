@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStorageAction } from '../../../components/useStorageAction';
+import { useCore } from '../../../core/CoreContext';
+import { useToast } from '../../../ui/Toast';
+import { getDraftKey } from '../draftKeys';
+import { MAX_FIGURE_COUNT } from '../model/constants';
+import { EMPTY_FIGURE, normalizeFigureFields, validateFigure } from '../model/figureFields';
+import { addFigure, COLLECTION, restoreFigure, updateFigure } from '../model/mapRecords';
+import { useExclusiveAction } from '../useExclusiveAction';
+
+/** Returns `showFigureLimit()`, which says that the map is full. */
+export function useFigureLimitToast() {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  return () => showToast({ icon: 'alert', message: t('family.limits.figures', { limit: MAX_FIGURE_COUNT }) });
+}
+
+/** Edits `figure`, or a new one without it. The draft holds only the fields that the user changed. */
+export function useFigureForm({ mapId, figure, onDone }) {
+  const { t } = useTranslation();
+  const { records, drafts } = useCore();
+  const runStorageAction = useStorageAction();
+  const runExclusively = useExclusiveAction();
+  const showToast = useToast();
+  const showFigureLimit = useFigureLimitToast();
+  const [errorCode, setErrorCode] = useState(null);
+  const draftKey = getDraftKey(figure?.id ?? mapId, 'figure');
+  const initialValues = figure ?? EMPTY_FIGURE;
+
+  function setField(name, value) {
+    setErrorCode(null);
+    drafts.set(draftKey, { ...drafts.get(draftKey), [name]: value });
+  }
+
+  function closeForm() {
+    onDone();
+    drafts.remove(draftKey);
+  }
+
+  async function saveFigure() {
+    const changes = drafts.get(draftKey) ?? {};
+    const validationErrorCode = validateFigure({ ...initialValues, ...changes });
+    setErrorCode(validationErrorCode);
+    if (validationErrorCode) return;
+    const fields = normalizeFigureFields(changes);
+    const result = await runStorageAction(() =>
+      figure ? updateFigure(records, figure, fields) : addFigure(records, mapId, fields),
+    );
+    if (result === false) showFigureLimit();
+    if (result) closeForm();
+  }
+
+  async function deleteFigure() {
+    onDone();
+    if (!(await runStorageAction(() => records.remove(COLLECTION, figure.id)))) return;
+    showToast({
+      icon: 'delete',
+      message: t('family.figure.deleted', { name: figure.name }),
+      action: {
+        label: t('common.undo'),
+        onPress: () => runStorageAction(() => restoreFigure(records, figure)),
+      },
+    });
+  }
+
+  return {
+    draftKey,
+    initialValues,
+    errorCode,
+    setField,
+    discardChanges: closeForm,
+    saveFigure: () => runExclusively(saveFigure),
+    deleteFigure: () => runExclusively(deleteFigure),
+  };
+}

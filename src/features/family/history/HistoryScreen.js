@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListScreen } from '../../../components/ListScreen';
+import { useFormatters } from '../../../core/i18n/useFormatters';
+import { Button } from '../../../ui/Button';
+import { EmptyState } from '../../../ui/EmptyState';
+import { ChoiceRow, Row } from '../../../ui/Row';
+import { SectionTitle } from '../../../ui/SectionTitle';
+import { LEVEL_STYLES } from '../appearance';
+import { LevelStepper } from '../LevelStepper';
+import { useMapChildren } from '../useMapSummaries';
+import { OrdersChart } from './OrdersChart';
+
+export function HistoryScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { formatDayAndTime } = useFormatters();
+  const source = useMapChildren(route.params.mapId, 'snapshot');
+  const snapshots = source.children;
+  const [level, setLevel] = useState(route.params.level);
+  // Null unless the user is choosing two snapshots to compare.
+  const [selectedIds, setSelectedIds] = useState(null);
+  const selectedSnapshots = selectedIds ? snapshots.filter(({ id }) => selectedIds.includes(id)) : [];
+
+  function toggleSelection(id) {
+    setSelectedIds((ids) =>
+      ids.includes(id) ? ids.filter((other) => other !== id) : [...ids.slice(-1), id],
+    );
+  }
+
+  function openComparison([later, earlier]) {
+    setSelectedIds(null);
+    navigation.navigate('FamilyComparison', { earlierId: earlier.id, laterId: later.id });
+  }
+
+  function renderRow({ id, date, level: snapshotLevel, belonging, hierarchy, balance }) {
+    const rowProps = {
+      ...LEVEL_STYLES[snapshotLevel],
+      title: `${t(`family.levels.${snapshotLevel}.shortName`)} · ${formatDayAndTime(date)}`,
+      subtitle: t('family.history.ratings', { belonging, hierarchy, balance }),
+    };
+    return selectedIds ? (
+      <ChoiceRow
+        {...rowProps}
+        role="checkbox"
+        isSelected={selectedIds.includes(id)}
+        onPress={() => toggleSelection(id)}
+      />
+    ) : (
+      <Row {...rowProps} onPress={() => navigation.navigate('FamilySnapshot', { snapshotId: id })} />
+    );
+  }
+
+  const startComparison = () => (snapshots.length === 2 ? openComparison(snapshots) : setSelectedIds([]));
+  const header = selectedIds ? (
+    <SectionTitle
+      title={t('family.history.chooseTwo')}
+      action={{ label: t('common.cancel'), onPress: () => setSelectedIds(null) }}
+    />
+  ) : (
+    <>
+      <LevelStepper level={level} onChange={setLevel} />
+      <OrdersChart snapshots={snapshots.filter((snapshot) => snapshot.level === level)} />
+      <SectionTitle
+        title={t('family.history.listTitle')}
+        action={snapshots.length > 1 && { label: t('family.history.compare'), onPress: startComparison }}
+      />
+    </>
+  );
+
+  return (
+    <ListScreen
+      title={t('family.history.title')}
+      source={source}
+      items={snapshots}
+      renderRow={renderRow}
+      header={snapshots.length > 0 && header}
+      empty={
+        <EmptyState
+          icon="history"
+          title={t('family.history.emptyTitle')}
+          message={t('family.history.emptyMessage')}
+          action={{ label: t('family.history.emptyAction'), onPress: () => navigation.goBack() }}
+        />
+      }
+      footer={
+        selectedIds && (
+          <Button
+            label={t('family.history.compare')}
+            isDisabled={selectedSnapshots.length < 2}
+            onPress={() => openComparison(selectedSnapshots)}
+          />
+        )
+      }
+    />
+  );
+}
