@@ -18,6 +18,10 @@ func (a *api) logRequests(next http.Handler) http.Handler {
 		startTime := time.Now()
 		wrappedWriter := middleware.NewWrapResponseWriter(w, r.ProtoMajor)
 		next.ServeHTTP(wrappedWriter, r)
+		// A first sync makes thousands of writes, which would drown out every other line.
+		if r.Method == http.MethodPut && wrappedWriter.Status() == http.StatusNoContent {
+			return
+		}
 		a.logger.LogAttrs(r.Context(), slog.LevelInfo, "request",
 			slog.String("route", describeRoute(r)),
 			slog.Int("status", wrappedWriter.Status()),
