@@ -6,6 +6,9 @@ import { useFormatters } from '../core/i18n/useFormatters';
 import { countCharacters } from '../core/utilities/text';
 import { Field } from '../ui/Field';
 import { Column } from '../ui/Stack';
+import { DictationButton } from './dictation/DictationButton';
+import { RecognitionNotice } from './dictation/RecognitionNotice';
+import { useDictation } from './dictation/useDictation';
 import { SafetyCard } from './safety/SafetyCard';
 import { useSafetyFlags } from './safety/useSafetyFlags';
 
@@ -26,6 +29,7 @@ export function TextField({
   error,
   isCounterAlwaysShown = false,
   safetyFlags = NO_FLAGS,
+  accessory,
   ...fieldProps
 }) {
   const { t } = useTranslation();
@@ -43,18 +47,32 @@ export function TextField({
     if (!isRefused) onChangeText(text);
   }
 
+  const dictation = useDictation({ ...fieldProps, value, maxLength, onChangeText: changeText });
+
   return (
     <Column>
       <Field
         {...fieldProps}
+        {...dictation.inputProps}
         value={value}
-        onChangeText={changeText}
+        accessory={
+          <>
+            {accessory}
+            <DictationButton
+              dictation={dictation}
+              fieldLabel={fieldProps.label}
+              isStatusShown={fieldProps.multiline}
+              isDisabled={fieldProps.editable === false}
+            />
+          </>
+        }
         counter={
           isCounterShown &&
           t('common.counter', { used: formatNumber(characterCount), limit: formatNumber(maxLength) })
         }
         error={isPasteRefused ? t('common.pasteRefused') : lengthError || error}
       />
+      <RecognitionNotice recognition={dictation.recognition} />
       <SafetyCard flags={[...detectedFlags, ...safetyFlags]} />
     </Column>
   );

@@ -31,7 +31,14 @@ export function Field({
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const { multiline } = inputProps;
+  const [contentHeight, setContentHeight] = useState(0);
+  const { multiline, value } = inputProps;
+  // The measured height only raises `minHeight`, so a native input still grows without waiting for it.
+  const grownHeight = Math.min(Math.max(value ? contentHeight : 0, minHeight), maxHeight);
+
+  function measureContent({ nativeEvent: { contentSize } }) {
+    setContentHeight(contentSize.height > minHeight ? contentSize.height : 0);
+  }
 
   const counterText = Boolean(counter) && (
     <Text variant="caption" color={error ? 'danger' : 'textSecondary'}>
@@ -63,6 +70,7 @@ export function Field({
             keyboardAppearance={scheme}
             maxFontSizeMultiplier={2}
             autoComplete="off"
+            onContentSizeChange={multiline ? measureContent : undefined}
             {...inputProps}
             onFocus={(event) => {
               setIsFocused(true);
@@ -72,7 +80,10 @@ export function Field({
               setIsFocused(false);
               onBlur?.(event);
             }}
-            style={[styles.input, multiline && [styles.multilineInput, { minHeight, maxHeight }]]}
+            style={[
+              styles.input,
+              multiline && [styles.multilineInput, { minHeight: grownHeight, maxHeight }],
+            ]}
           />
           {!multiline && counterText}
           {!multiline && accessory}

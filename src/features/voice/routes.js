@@ -1,1 +1,3 @@
-export const voiceRoutes = [];
+export const voiceRoutes = [
+  { name: 'Voice', getComponent: () => require('./VoiceScreen').VoiceScreen, isModal: true },
+];
