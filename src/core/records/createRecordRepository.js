@@ -153,6 +153,17 @@ export function createRecordRepository({ storage, getNowMs = () => Date.now() })
       readStored,
       listQueuedIds: (collection) => enqueue(() => listStoredIds(storage, getUploadKey, collection)),
 
+      /** Returns `{collection, id}` for the whole upload queue, from one scan of the keys. */
+      listUploads: () =>
+        enqueue(async () => {
+          const keys = await storage.getAllKeys();
+          return COLLECTION_NAMES.flatMap((collection) => {
+            const prefix = getUploadKey(collection, '');
+            const uploadKeys = keys.filter((key) => key.startsWith(prefix));
+            return uploadKeys.map((key) => ({ collection, id: key.slice(prefix.length) }));
+          });
+        }),
+
       queueAll: (collection) =>
         enqueue(async () => {
           const ids = await listStoredIds(storage, getRecordKey, collection);

@@ -4,7 +4,6 @@ import { createGroupClient } from './createGroupClient';
 import { createSyncStore } from './createSyncStore';
 import { listSecrets, markForDeletion, removeSecrets, replaceGroup } from './credentials';
 import { getErrorCode, SyncError, throwIfCancelled } from './SyncError';
-import { listUploads } from './uploadQueue';
 
 // These two modules import the cryptography, which a launch with sync off never evaluates.
 const loadSyncCodeModule = () => require('./syncCode');
@@ -67,7 +66,9 @@ export function createSyncEngine({ services, api, records, settings, subscriptio
   }
 
   async function refreshQueuedCount() {
-    if (settings.get().syncEnabled) status.setState({ queuedCount: (await listUploads(records)).length });
+    if (!settings.get().syncEnabled) return;
+    const uploads = await records.replication.listUploads();
+    status.setState({ queuedCount: uploads.length });
   }
 
   /** The code is forgotten last: if the process is killed earlier, the next request fails the same way. */
@@ -121,7 +122,7 @@ export function createSyncEngine({ services, api, records, settings, subscriptio
     });
   }
 
-  async function readCredentials() {
+  async function loadCredentials() {
     await store.load();
     return getCredentials();
   }
@@ -146,11 +147,11 @@ export function createSyncEngine({ services, api, records, settings, subscriptio
       await refreshQueuedCount();
     },
 
-    hasCloudCopy: async () => listSecrets(await readCredentials()).length > 0,
-    getCode: async () => (await readCredentials()).group.code,
+    hasCloudCopy: async () => listSecrets(await loadCredentials()).length > 0,
+    getCode: async () => (await loadCredentials()).group.code,
 
     async listDevices(signal) {
-      const { group } = await readCredentials();
+      const { group } = await loadCredentials();
       return createGroupClient(api, group.secret, signal).listDevices();
     },
 

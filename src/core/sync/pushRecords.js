@@ -1,7 +1,6 @@
 import { createTaskQueue } from '../utilities/createTaskQueue';
 import { updateReportedIds } from './createSyncStore';
 import { encryptRecord } from './recordCipher';
-import { listUploads } from './uploadQueue';
 
 export const UPLOAD_CONCURRENCY = 4;
 const PERMANENT_ERROR_STATUSES = [400, 413];
@@ -39,7 +38,7 @@ async function sendRecord({ client, key, yieldToUi }, collection, record) {
  */
 export async function pushRecords(context) {
   const { records, store } = context;
-  const uploads = await listUploads(records);
+  const uploads = await records.replication.listUploads();
   const enqueueReport = createTaskQueue();
   let groupFullError = null;
   let count = 0;

@@ -51,6 +51,7 @@ export function JoinScreen({ navigation }) {
       <Field
         label={t('sync.join.label')}
         value={text}
+        placeholder={t('sync.join.placeholder')}
         error={errorMessage}
         counter={t('common.counter', { used: normalizeSyncCode(text).length, limit: SYNC_CODE_LENGTH })}
         multiline

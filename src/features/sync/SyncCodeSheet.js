@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Sheet } from '../../components/Sheet';
 import { useInterruption } from '../../components/useInterruption';
 import { useServices } from '../../core/CoreContext';
@@ -8,23 +8,26 @@ import { Banner } from '../../ui/Banner';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Paragraph } from '../../ui/Paragraph';
-import { Inline } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useToast } from '../../ui/Toast';
 import { SPACING } from '../../ui/tokens';
 
+const MIN_FOUR_COLUMN_WIDTH = 375;
+
 function SyncCodeCard({ blocks }) {
+  const { width, fontScale } = useWindowDimensions();
+  const blockStyle = { width: width / fontScale >= MIN_FOUR_COLUMN_WIDTH ? '25%' : '50%' };
   // Screen readers spell separated characters instead of pronouncing a block as a word.
   const spelledCode = blocks.map((block) => [...block].join(' ')).join(', ');
   return (
-    <Card accessible role="img" aria-label={spelledCode} testID="syncCode">
-      <Inline wraps style={styles.grid}>
+    <Card accessible role="img" aria-label={spelledCode} testID="syncCode" style={styles.card}>
+      <View style={styles.grid}>
         {blocks.map((block, index) => (
-          <Text key={index} variant="title" align="center" style={styles.block}>
+          <Text key={index} variant="title" align="center" style={[styles.block, blockStyle]}>
             {block}
           </Text>
         ))}
-      </Inline>
+      </View>
     </Card>
   );
 }
@@ -57,6 +60,7 @@ export function SyncCodeSheet({ code, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { columnGap: 0, rowGap: SPACING.md, justifyContent: 'center' },
-  block: { minWidth: '24%', flexGrow: 1, letterSpacing: 1 },
+  card: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xxl },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
+  block: { letterSpacing: 1 },
 });

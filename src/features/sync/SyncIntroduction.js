@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { PremiumPreview } from '../../components/PremiumPreview';
+import { useIsPremium } from '../../components/usePremium';
+import { Banner } from '../../ui/Banner';
 import { Illustration } from '../../ui/Illustration';
 import { Intro } from '../../ui/Intro';
 import { Row, RowGroup } from '../../ui/Row';
@@ -16,6 +17,7 @@ const BENEFITS = [
 /** The top of the screen while sync is off. `hasCode` is true when it was on before. */
 export function SyncIntroduction({ hasCode }) {
   const { t } = useTranslation();
+  const isPremium = useIsPremium();
   return (
     <>
       <Column style={styles.illustration}>
@@ -25,11 +27,9 @@ export function SyncIntroduction({ hasCode }) {
         title={t(hasCode ? 'sync.setup.offTitle' : 'sync.setup.title')}
         message={t(hasCode ? 'sync.setup.offMessage' : 'sync.setup.message')}
       />
-      <PremiumPreview
-        reason="sync"
-        title={t('sync.setup.premiumTitle')}
-        message={t('sync.setup.premiumMessage')}
-      />
+      {!isPremium && (
+        <Banner icon="crown" title={t('sync.setup.premiumTitle')} message={t('sync.setup.premiumMessage')} />
+      )}
       {!hasCode && (
         <RowGroup>
           {BENEFITS.map(({ name, ...tile }) => (

@@ -25,7 +25,7 @@ function StopNotice({ stopReason }) {
     >
       {!isConfirming && <Paragraph color="text">{t(`sync.stopped.${stopReason}`)}</Paragraph>}
       <Paragraph>{t(isConfirming ? 'sync.stopped.confirmMessage' : 'sync.stopped.message')}</Paragraph>
-      {/* Above "Keep", so that a double tap on the button that leads here cannot confirm. */}
+      {/* "Keep" takes the position of the button that leads here, so a double tap cannot confirm. */}
       {isConfirming && <Button label={t('common.delete')} color="danger" onPress={deleteAllData} />}
       <Button
         label={t('sync.stopped.keep')}

@@ -67,7 +67,23 @@ async function checkPull(world, device, pull) {
   ).toEqual([]);
 }
 
-const runSync = (world, device) => checkPull(world, device, device.process.engine.runSync);
+/** Checks that each local version is on the server or still queued, unless the group has just changed. */
+function checkUploadQueue({ server }, device) {
+  const { entries } = device.services.storage;
+  const group = device.getGroup();
+  const { fingerprint } = JSON.parse(entries.get('syncCheckpoint') ?? '{}');
+  if (!server.groups.has(group?.secret) || group.fingerprint !== fingerprint) return;
+  const serverRecords = new Map(server.listRecords(group.secret).map((record) => [record.id, record]));
+  const unaccountedRecords = [...device.getStoredRecords().values()]
+    .filter(({ collection, id }) => !entries.has(`upload:${collection}:${id}`))
+    .filter((record) => !includesVersion(serverRecords.get(record.id), record));
+  expect(unaccountedRecords).toEqual([]);
+}
+
+async function runSync(world, device) {
+  await checkPull(world, device, device.process.engine.runSync);
+  checkUploadQueue(world, device);
+}
 
 async function resetCode(world, device) {
   const { settings, activeCommandCount } = device.process;
