@@ -42,6 +42,8 @@ import PlayIcon from '@hugeicons/core-free-icons/PlayIcon';
 import PlusSignIcon from '@hugeicons/core-free-icons/PlusSignIcon';
 import RefreshIcon from '@hugeicons/core-free-icons/RefreshIcon';
 import Search01Icon from '@hugeicons/core-free-icons/Search01Icon';
+import SearchAddIcon from '@hugeicons/core-free-icons/SearchAddIcon';
+import SearchMinusIcon from '@hugeicons/core-free-icons/SearchMinusIcon';
 import SentIcon from '@hugeicons/core-free-icons/SentIcon';
 import Settings01Icon from '@hugeicons/core-free-icons/Settings01Icon';
 import Shield01Icon from '@hugeicons/core-free-icons/Shield01Icon';
@@ -59,8 +61,6 @@ import UserGroupIcon from '@hugeicons/core-free-icons/UserGroupIcon';
 import ViewIcon from '@hugeicons/core-free-icons/ViewIcon';
 import VolumeHighIcon from '@hugeicons/core-free-icons/VolumeHighIcon';
 import WifiOff01Icon from '@hugeicons/core-free-icons/WifiOff01Icon';
-import ZoomInAreaIcon from '@hugeicons/core-free-icons/ZoomInAreaIcon';
-import ZoomOutAreaIcon from '@hugeicons/core-free-icons/ZoomOutAreaIcon';
 
 export const ICONS = {
   add: PlusSignIcon,
@@ -124,6 +124,6 @@ export const ICONS = {
   tests: TaskDone01Icon,
   timer: Timer02Icon,
   undo: Undo02Icon,
-  zoomIn: ZoomInAreaIcon,
-  zoomOut: ZoomOutAreaIcon,
+  zoomIn: SearchAddIcon,
+  zoomOut: SearchMinusIcon,
 };
