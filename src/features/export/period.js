@@ -1,7 +1,7 @@
 import { listResults } from '../../core/assessments/results';
 import { addLocalDays } from '../../core/utilities/localDate';
 
-/** About 170 pages. The phone lays out the whole document in memory. */
+/** The phone lays out the whole document in memory. */
 export const MAX_ENTRY_COUNT = 500;
 
 /** Returns the first and last day of the `dayCount` local days that end today. */

@@ -85,7 +85,7 @@ describe('period document', () => {
 
   test('averages only sessions that have both ratings', () => {
     const sessions = SESSIONS.filter(({ kind }) => kind === 'timed');
-    expect(renderPeriod({ sessions })).toContain('70 to 40');
+    expect(renderPeriod({ sessions })).toContain('70 → 40');
   });
 
   test('carries the disclaimer and says that the tests are not validated', () => {

@@ -8,6 +8,7 @@ import { Button, ButtonRow } from '../../../ui/Button';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { FILL, Inline } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
+import { useTheme } from '../../../ui/theme';
 import { MOTION_DURATION_MS, SPACING } from '../../../ui/tokens';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { QUESTION_COUNT } from '../areas';
@@ -21,6 +22,7 @@ const MIN_HEADLINE_WINDOW_HEIGHT = 700;
 
 export function Questionnaire({ attempt, onRestart }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { questions } = useQuestionBank(attempt.area);
   const { answers, setAnswer, submitAnswers } = useAnswers(attempt);
   const [requestedIndex, setRequestedIndex] = useState(getResumeIndex(answers.length));
@@ -77,7 +79,7 @@ export function Questionnaire({ attempt, onRestart }) {
         <ProgressBar
           label={t('assessments.run.progress')}
           fraction={(index + 1) / QUESTION_COUNT}
-          style={FILL}
+          style={[FILL, { backgroundColor: colors.card }]}
         />
         <Text variant="label" color="textSecondary">
           {t('common.counter', { used: index + 1, limit: QUESTION_COUNT })}

@@ -87,7 +87,7 @@ export function createPeriodDocument({ attempts, sessions, start, end, includesT
         start: formatters.formatDate(start),
         end: formatters.formatDate(end),
       }),
-      disclaimer: `${t('common.notDiagnosis')} ${t('common.disclaimer.reflection.message')}`,
+      disclaimer: `${t('common.notDiagnosis')} ${t('export.period.careNote')}`,
       content: [
         renderSection(t('export.period.overview'), renderOverview({ attempts, sessions }, t)),
         isTextOmitted && html`<p class="secondary">${t('export.period.textOmitted')}</p>`,

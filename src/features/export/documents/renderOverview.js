@@ -28,10 +28,7 @@ function describeAverageIntensity(sessions, t) {
   if (ratedSessions.length === 0) return t('tools.intensity.unrated');
   const getAverage = (fieldName) =>
     Math.round(ratedSessions.reduce((sum, session) => sum + session[fieldName], 0) / ratedSessions.length);
-  return t('tools.intensity.change', {
-    before: getAverage('intensityBefore'),
-    after: getAverage('intensityAfter'),
-  });
+  return `${getAverage('intensityBefore')} → ${getAverage('intensityAfter')}`;
 }
 
 function renderScoreTable(attempts, t) {
