@@ -4,6 +4,7 @@ import { MIN_STEM_LENGTH } from './indexText';
 const TOP_LEVEL_SEPARATOR = /\|(?![^(]*\))/;
 const GROUP = /\(([^)]*)\)/;
 const PLAIN_WORD = /^[a-z0-9]+$/;
+const LEADING_TEXT = /^[a-z0-9]*/;
 const UMLAUTS = /[äöü]/g;
 const UMLAUT_SPELLINGS = { ä: '(a|ae)', ö: '(o|oe)', ü: '(u|ue)' };
 
@@ -30,11 +31,18 @@ function expandUmlauts(source) {
   return expandGroups(source.replace(UMLAUTS, (umlaut) => UMLAUT_SPELLINGS[umlaut]));
 }
 
-function parsePhrases(alternative) {
-  if (PLAIN_WORD.test(alternative)) return [[{ text: alternative, isStem: false }]];
-  return expandGroups(alternative)
-    .flatMap(expandUmlauts)
-    .map((phrase) => phrase.split('_').map(parseWord));
+/** `leadingText` is the text that every phrase of the alternative starts with, up to the first "_". */
+function parseAlternative(source) {
+  const [leadingText] = LEADING_TEXT.exec(source);
+  let phrases;
+  return {
+    leadingText,
+    isLeadingWord: source[leadingText.length] === '_',
+    parsePhrases: () =>
+      (phrases ??= expandGroups(source)
+        .flatMap(expandUmlauts)
+        .map((phrase) => phrase.split('_').map(parseWord))),
+  };
 }
 
 /**
@@ -52,11 +60,11 @@ export function createPatternCompiler(classes) {
   }
 
   function parseTerm(source) {
-    const parsedTerm = { phrases: [], classTerms: [], matchesClauseEnd: false };
+    const parsedTerm = { plainWords: [], alternatives: [], classTerms: [] };
     for (const alternative of source.split(TOP_LEVEL_SEPARATOR)) {
-      if (alternative === '$') parsedTerm.matchesClauseEnd = true;
+      if (PLAIN_WORD.test(alternative)) parsedTerm.plainWords.push(alternative);
       else if (alternative.startsWith('@')) parsedTerm.classTerms.push(compileClass(alternative));
-      else parsedTerm.phrases.push(...parsePhrases(alternative));
+      else if (alternative !== '$') parsedTerm.alternatives.push(parseAlternative(alternative));
     }
     return parsedTerm;
   }
@@ -64,7 +72,10 @@ export function createPatternCompiler(classes) {
   function compileTerm(source) {
     if (!termsBySource.has(source)) {
       let parsedTerm;
-      termsBySource.set(source, { parse: () => (parsedTerm ??= parseTerm(source)) });
+      termsBySource.set(source, {
+        matchesClauseEnd: source.includes('$'),
+        parse: () => (parsedTerm ??= parseTerm(source)),
+      });
     }
     return termsBySource.get(source);
   }

@@ -24,20 +24,36 @@ export function createPatternMatcher({ words, clauseBreaks, lineBreaks, indexesB
     }
   }
 
-  /** Returns a map from each start index of `term` to its end indexes. */
+  // Most alternatives start with letters that no word of the text starts with, and are never parsed.
+  function canOccur({ leadingText, isLeadingWord }) {
+    if (isLeadingWord) return indexesByWord.has(leadingText);
+    return leadingText.length < MIN_STEM_LENGTH || indexesByPrefix.has(leadingText.slice(0, MIN_STEM_LENGTH));
+  }
+
+  /** Returns a map from each start index of the words and phrases of `term` to their end indexes. */
   function findOccurrences(term) {
-    if (occurrencesByTerm.has(term)) return occurrencesByTerm.get(term);
-    const { phrases, classTerms, matchesClauseEnd } = term.parse();
+    const cachedOccurrences = occurrencesByTerm.get(term);
+    if (cachedOccurrences) return cachedOccurrences;
+    const { plainWords, alternatives, classTerms } = term.parse();
     const occurrences = new Map();
-    for (const phrase of phrases) addPhraseOccurrences(occurrences, phrase);
+    for (const word of plainWords) {
+      indexesByWord.get(word)?.forEach((start) => appendToMap(occurrences, start, start + 1));
+    }
+    for (const alternative of alternatives) {
+      if (!canOccur(alternative)) continue;
+      for (const phrase of alternative.parsePhrases()) addPhraseOccurrences(occurrences, phrase);
+    }
     for (const classTerm of classTerms) {
       findOccurrences(classTerm).forEach((ends, start) => {
         for (const end of ends) appendToMap(occurrences, start, end);
       });
     }
-    if (matchesClauseEnd) clauseBreaks.forEach((index) => appendToMap(occurrences, index, index));
     occurrencesByTerm.set(term, occurrences);
     return occurrences;
+  }
+
+  function isAbsent({ type, term }) {
+    return type === 'required' && !term.matchesClauseEnd && findOccurrences(term).size === 0;
   }
 
   function listGapEnds(start, maxLength, negations) {
@@ -56,7 +72,8 @@ export function createPatternMatcher({ words, clauseBreaks, lineBreaks, indexesB
     if (step.type === 'exclusion')
       return occurrences.has(index) && !clauseBreaks.has(index) ? NO_ITEMS : [index];
     const ends = occurrences.get(index) ?? NO_ITEMS;
-    return step.type === 'optional' ? [...ends, index] : ends;
+    const canBeEmpty = step.type === 'optional' || (step.term.matchesClauseEnd && clauseBreaks.has(index));
+    return canBeEmpty ? [...ends, index] : ends;
   }
 
   /** Returns the end of the first match of `steps` from `stepIndex` on at word `index`, or null. */
@@ -82,8 +99,7 @@ export function createPatternMatcher({ words, clauseBreaks, lineBreaks, indexesB
     const { excludedPrefix, firstTerm, steps } = pattern;
     const firstOccurrences = findOccurrences(firstTerm);
     if (firstOccurrences.size === 0) return NO_ITEMS;
-    if (steps.some(({ type, term }) => type === 'required' && findOccurrences(term).size === 0))
-      return NO_ITEMS;
+    if (steps.some(isAbsent)) return NO_ITEMS;
 
     const matches = [];
     firstOccurrences.forEach((firstEnds, start) => {

@@ -35,7 +35,7 @@ test.each([
   ['@missing', 'Unknown word class "@missing"'],
   ['big? cat', 'must start with a required term'],
 ])('pattern "%s" is rejected', (source, message) => {
-  expect(() => hasMatch(source, 'cat')).toThrow(message);
+  expect(() => hasMatch(source, 'cat café')).toThrow(message);
 });
 
 describe.each(Object.entries(PHRASE_LISTS))('phrase list %s', (language, { classes, ...sourcesByRule }) => {
@@ -58,6 +58,9 @@ describe.each(Object.entries(PHRASE_LISTS))('phrase list %s', (language, { class
       ])
       .filter(Boolean);
 
-    expect(() => terms.forEach((term) => term.parse())).not.toThrow();
+    const parseAllPhrases = () =>
+      terms.flatMap((term) => term.parse().alternatives).forEach((alternative) => alternative.parsePhrases());
+
+    expect(parseAllPhrases).not.toThrow();
   });
 });
