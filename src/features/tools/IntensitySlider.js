@@ -28,9 +28,9 @@ export function IntensitySlider({ value, previousValue = null, onChange }) {
     ? t('tools.intensity.value', { value: shownValue })
     : t('tools.intensity.unrated');
 
-  function commitValue(nextValue) {
+  async function commitValue(nextValue) {
+    await onChange(nextValue);
     setDraggedValue(null);
-    onChange(nextValue);
   }
 
   // A screen reader's adjustment of the native slider does not end with `onSlidingComplete` on Android.

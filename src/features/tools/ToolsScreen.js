@@ -36,14 +36,14 @@ function ToolRow({ kind, navigation }) {
   );
 }
 
-function SessionSection({ title, action, summaries, todayKey }) {
+function SessionSection({ title, action, summaries, ...rowProps }) {
   if (summaries.length === 0) return null;
   return (
     <>
       <SectionTitle title={title} action={action} />
       <RowGroup>
         {summaries.map((summary) => (
-          <SessionRow key={summary.id} summary={summary} todayKey={todayKey} />
+          <SessionRow key={summary.id} summary={summary} {...rowProps} />
         ))}
       </RowGroup>
     </>
@@ -77,6 +77,7 @@ export function ToolsScreen({ navigation }) {
       <TimedRunStatus />
       <SessionSection
         title={t('tools.home.pending')}
+        routeName="RealityReview"
         summaries={selectByState(['pending_review'], MAX_OPEN_ROW_COUNT)}
         todayKey={todayKey}
       />

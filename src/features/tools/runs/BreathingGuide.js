@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useInterruption } from '../../../components/useInterruption';
 import { useCore } from '../../../core/CoreContext';
 import { Text } from '../../../ui/Text';
@@ -12,6 +12,8 @@ import { Dial } from './Dial';
 import { BREATHING_PHASES, getBreathingPosition, isRunning, pauseRun } from './run';
 import { useBreathingAnimation } from './useBreathingAnimation';
 
+// In a shorter window, a long phase name at headline size would overflow the exhaled orb.
+const HEADLINE_MIN_WINDOW_HEIGHT = 740;
 const HAPTIC_CUES = { inhale: 'medium', hold: 'selection', exhale: 'light' };
 
 function PhaseStrip({ phaseName }) {
@@ -40,6 +42,7 @@ export function BreathingGuide({ run, elapsedSec, onChange }) {
   const { t } = useTranslation();
   const { services, drafts } = useCore();
   const styles = useStyles();
+  const hasLargeOrb = useWindowDimensions().height >= HEADLINE_MIN_WINDOW_HEIGHT;
   const animation = useBreathingAnimation(run, elapsedSec);
   const { completedCycleCount, phaseName, remainingSec } = getBreathingPosition(elapsedSec);
   const isPaused = !isRunning(run);
@@ -59,7 +62,7 @@ export function BreathingGuide({ run, elapsedSec, onChange }) {
   return (
     <>
       <Dial label={instruction} {...animation}>
-        <Text variant="headline" color="onPrimary" maxFontSizeMultiplier={1}>
+        <Text variant={hasLargeOrb ? 'headline' : 'title'} color="onPrimary" maxFontSizeMultiplier={1}>
           {t(isPaused ? 'tools.run.paused' : `tools.breathing.phases.${phaseName}.name`)}
         </Text>
         <Text variant="title" color="onPrimary" maxFontSizeMultiplier={1.2}>

@@ -1,6 +1,7 @@
 import { Canvas, Circle, Group, Path, RadialGradient } from '@shopify/react-native-skia';
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { mixColors } from '../../../ui/colors';
 import { useTheme } from '../../../ui/theme';
 
 const MAX_SIZE = 380;
@@ -14,7 +15,9 @@ const HALOS = [
 ];
 
 const Drawing = memo(function Drawing({ size, progress, orbTransform }) {
-  const { colors } = useTheme();
+  const { scheme, colors } = useTheme();
+  // The light theme's cyan is darker than its primary colour.
+  const highlightColor = scheme === 'dark' ? colors.cyan : mixColors(colors.card, colors.primary, 0.18);
   const center = { x: size / 2, y: size / 2 };
   const radius = size / 2 - RING_WIDTH;
   const arcTo = (y) => `A${radius} ${radius} 0 0 1 ${center.x} ${y}`;
@@ -37,7 +40,7 @@ const Drawing = memo(function Drawing({ size, progress, orbTransform }) {
           />
         ))}
         <Circle c={center} r={radius * ORB_RADIUS}>
-          <RadialGradient c={highlight} r={radius * 0.8} colors={[colors.cyan, colors.primary]} />
+          <RadialGradient c={highlight} r={radius * 0.8} colors={[highlightColor, colors.primary]} />
         </Circle>
       </Group>
     </Canvas>

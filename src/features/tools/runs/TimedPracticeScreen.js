@@ -52,7 +52,7 @@ export function TimedPracticeScreen() {
 
   if (run) return <RunScreen run={run} Guide={TimedGuide} onChange={changeRun} />;
   return (
-    <ToolSetup kind="timed" title={t('tools.purposes.timed')} onStart={startPractice}>
+    <ToolSetup kind="timed" title={t('tools.timed.title')} onStart={startPractice}>
       <Stepper
         label={t('tools.timed.length')}
         value={minuteCount}

@@ -26,8 +26,7 @@ function describeResult(
   return formatDuration(durationSec, t);
 }
 
-/** Opens the review of a due reality test, and otherwise the session. */
-export const SessionRow = memo(function SessionRow({ summary, todayKey }) {
+export const SessionRow = memo(function SessionRow({ summary, todayKey, routeName = 'Session' }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatters = useFormatters();
@@ -42,7 +41,7 @@ export const SessionRow = memo(function SessionRow({ summary, todayKey }) {
       titleLineCount={2}
       subtitle={`${formatters.formatDay(summary.date)} · ${status}`}
       onPress={() =>
-        navigation.navigate(state === 'pending_review' ? 'RealityReview' : 'Session', {
+        navigation.navigate(routeName, {
           sessionId: summary.id,
         })
       }

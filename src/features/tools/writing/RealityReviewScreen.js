@@ -48,6 +48,10 @@ function ReviewForm({ record }) {
     if (await editor.save({}, writeReview)) navigation.popTo('Session', params);
   }
 
+  const renderQuote = (name) => (
+    <QuoteCard label={t(`tools.realityTest.${name}`)} text={record.payload[name]} color="violet" />
+  );
+
   return (
     <ToolScreen
       kind="reality_test"
@@ -57,6 +61,7 @@ function ReviewForm({ record }) {
       footer={<Button label={t('common.save')} onPress={saveReview} />}
     >
       <Intro title={t('tools.realityTest.resultQuestion')} />
+      {renderQuote('prediction')}
       <SegmentedControl
         label={t('tools.realityTest.resultQuestion')}
         options={RESULTS.map((value) => ({ value, label: t(`tools.realityTest.results.${value}`) }))}
@@ -68,14 +73,6 @@ function ReviewForm({ record }) {
           {t('tools.realityTest.resultRequired')}
         </Paragraph>
       )}
-      {['prediction', 'belief'].map((name) => (
-        <QuoteCard
-          key={name}
-          label={t(`tools.realityTest.${name}`)}
-          text={record.payload[name]}
-          color="violet"
-        />
-      ))}
       <EditorField
         editor={editor}
         label={t('tools.realityTest.outcome')}
@@ -83,6 +80,7 @@ function ReviewForm({ record }) {
         select={(session) => session.outcome ?? ''}
         onChangeText={(outcome) => editor.update({ outcome })}
       />
+      {renderQuote('belief')}
       <IntensityAfterField editor={editor} />
     </ToolScreen>
   );

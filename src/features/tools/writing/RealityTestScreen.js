@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getSessionState } from '../../../core/reminders/reviewDates';
 import { addLocalDays, toLocalDateKey } from '../../../core/utilities/localDate';
+import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { Outline } from '../Outline';
 import { useRequestReminderPermission } from '../ReminderNotice';
@@ -28,13 +29,14 @@ function RealityTestSetup({ onStart }) {
       kind="reality_test"
       title={t('tools.realityTest.title')}
       message={t('tools.realityTest.message')}
-      caution={t('tools.realityTest.caution')}
+
       onStart={startTest}
     >
       <Outline
         color="violet"
         titles={['belief', 'prediction', 'review'].map((name) => t(`tools.realityTest.steps.${name}`))}
       />
+      <Banner icon="shield" message={t('tools.realityTest.caution')} />
     </ToolSetup>
   );
 }

@@ -89,10 +89,12 @@ function ThoughtRecordForm({ editor }) {
   }
 
   async function submitStep() {
-    if (!isStepValid(editor.getSession().payload, step)) setIsValidated(true);
+    const { id, payload } = editor.getSession();
+    if (!isStepValid(payload, step)) setIsValidated(true);
     else if (!isLastStep) showStep(stepIndex + 1);
-    else if (await editor.save({ state: 'done' }))
-      navigation.popTo('Session', { sessionId: editor.baseSession.id });
+    else if (await editor.save({ state: 'done', payload: { ...payload, stepIndex: 0 } })) {
+      navigation.popTo('Session', { sessionId: id });
+    }
   }
 
   const footer = (

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { RecordStateScreen } from '../../../components/LoadStates';
 import { useCore } from '../../../core/CoreContext';
 import { useRecord } from '../../../core/records/useRecord';
+import { getSessionState, isAwaitingReview } from '../../../core/reminders/reviewDates';
+import { toLocalDateKey } from '../../../core/utilities/localDate';
 import { useToast } from '../../../ui/Toast';
 import { getEditDraftKey, getNewDraftKey } from '../draftKeys';
 import { SessionScreen } from '../session/SessionScreen';
 import { useCreateSession } from '../useCreateSession';
-import { hasText, isWithinLimits } from './textRules';
+import { canAutosave, hasText } from './textRules';
 import { useEditor } from './useEditor';
 
 /** Saves the session when its form closes. What cannot be a record yet stays in the draft. */
@@ -22,9 +24,11 @@ function AutosavedForm({ Form, draftKey, session }) {
     const draft = drafts.get(draftKey);
     if (!draft) return;
     if (!hasText(draft)) drafts.remove(draftKey);
-    // A reality test's record starts a reminder, so only its Save button creates one.
-    else if (draft.kind !== 'reality_test' && isWithinLimits(draft) && (await editor.save())) {
-      showToast({ message: t(draft.state === 'active' ? 'tools.savedUnfinished' : 'common.saved') });
+    else if (canAutosave(draft)) {
+      const state = getSessionState(draft, toLocalDateKey(new Date()));
+      const isUnfinished = state === 'active' && !isAwaitingReview(draft);
+      const message = t(isUnfinished ? 'tools.savedUnfinished' : 'common.saved');
+      if (await editor.save({ state })) showToast({ message });
     }
   });
   useEffect(

@@ -20,6 +20,12 @@ export const hasEveryText = (session) => !getTexts(session).some(isBlank);
 export const isWithinLimits = (session) =>
   getTexts(session).every((text) => isWithinLimit(text, MAX_TEXT_LENGTHS[session.kind]));
 
+/** A reality test's record starts a reminder, so only its Save button creates one. */
+export function canAutosave(session) {
+  if (!isWithinLimits(session)) return false;
+  return session.kind !== 'reality_test' || (Boolean(session.updatedAt) && hasEveryText(session));
+}
+
 export function isStepValid(payload, { fieldNames, isOptional }) {
   return fieldNames.every(
     (name) =>

@@ -16,14 +16,14 @@ export function useEditor(draftKey, initialSession) {
   const { drafts, records } = useCore();
   const runStorageAction = useStorageAction();
   // Keeps the text on the screen once the draft is gone.
-  const [savedSession, setSavedSession] = useState(null);
+  const [closedSession, setClosedSession] = useState(null);
   const isClosedRef = useRef(false);
   const lastEditSecRef = useRef(0);
   useEffect(() => {
     lastEditSecRef.current = getNowSec();
   }, []);
 
-  const baseSession = savedSession ?? initialSession;
+  const baseSession = closedSession ?? initialSession;
   const getSession = () => drafts.get(draftKey) ?? baseSession;
 
   function update(changes) {
@@ -46,7 +46,7 @@ export function useEditor(draftKey, initialSession) {
     const record = await runStorageAction(() => writeSession({ ...getSession(), ...changes }));
     isClosedRef.current = record !== null;
     if (record) {
-      setSavedSession(record);
+      setClosedSession(getSession());
       drafts.remove(draftKey);
     }
     return record;
