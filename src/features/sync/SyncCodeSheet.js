@@ -20,7 +20,7 @@ function SyncCodeCard({ blocks }) {
   // Screen readers spell separated characters instead of pronouncing a block as a word.
   const spelledCode = blocks.map((block) => [...block].join(' ')).join(', ');
   return (
-    <Card accessible role="img" aria-label={spelledCode} testID="syncCode" style={styles.card}>
+    <Card accessible role="img" aria-label={spelledCode} testID="syncCode">
       <View style={styles.grid}>
         {blocks.map((block, index) => (
           <Text key={index} variant="title" align="center" style={[styles.block, blockStyle]}>
@@ -60,7 +60,6 @@ export function SyncCodeSheet({ code, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xxl },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
   block: { letterSpacing: 1 },
 });
