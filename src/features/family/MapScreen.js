@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { useRequirePremium } from '../../components/usePremium';
 import { Button, ButtonRow } from '../../ui/Button';
@@ -13,6 +14,9 @@ import { MapSheets } from './maps/MapSheets';
 import { LEVELS, MAX_FIGURE_COUNT } from './model/constants';
 import { useMapChildren } from './useMapSummaries';
 
+// Below this window height, buttons under the canvas would be hidden by the tab bar.
+const MIN_REGULAR_HEIGHT = 720;
+
 export function MapScreen({ map, maps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -22,10 +26,14 @@ export function MapScreen({ map, maps }) {
   const { children: figures } = useMapChildren(mapId, 'figure');
   const [level, setLevel] = useState(LEVELS[0]);
   const [isListShown, setIsListShown] = useListPreference();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const areButtonsFirst = isCompact || isListShown;
   // A sheet belongs to the map that it was opened for, and closes when sync deletes that map.
   const [sheet, setSheet] = useState(null);
   const openSheet = sheet?.mapId === mapId ? sheet.name : null;
   const changeSheet = useCallback((name, figureId) => setSheet({ mapId, name, figureId }), [mapId]);
+  // A sheet can report its dismissal after the next one has opened.
+  const closeSheet = (name) => setSheet((current) => (current?.name === name ? null : current));
   const editFigure = useCallback((figureId) => changeSheet('figure', figureId), [changeSheet]);
 
   async function addFigure() {
@@ -39,8 +47,14 @@ export function MapScreen({ map, maps }) {
 
   const buttons = (
     <ButtonRow>
-      <Button label={t('family.figure.add')} icon="add" variant="tinted" onPress={addFigure} />
-      <Button label={t('family.reading.start')} onPress={startReading} />
+      <Button
+        label={t('family.figure.add')}
+        icon="add"
+        variant="tinted"
+        isSmall={isCompact}
+        onPress={addFigure}
+      />
+      <Button label={t('family.reading.start')} isSmall={isCompact} onPress={startReading} />
     </ButtonRow>
   );
 
@@ -62,8 +76,7 @@ export function MapScreen({ map, maps }) {
       >
         <FamilyPremiumPreview />
         <LevelStepper level={level} onChange={setLevel} />
-        {/* A list can be several screens long, so its buttons come first. */}
-        {isListShown && buttons}
+        {areButtonsFirst && buttons}
         <FigureView
           key={mapId}
           figures={figures}
@@ -71,15 +84,21 @@ export function MapScreen({ map, maps }) {
           onChangeView={setIsListShown}
           onPressFigure={editFigure}
         />
-        {!isListShown && buttons}
+        {!areButtonsFirst && buttons}
       </Screen>
       <FigureSheet
         isOpen={openSheet === 'figure'}
         mapId={mapId}
         figureId={sheet?.figureId}
-        onClose={() => setSheet(null)}
+        onClose={() => closeSheet('figure')}
       />
-      <MapSheets map={map} maps={maps} openSheet={openSheet} onChangeSheet={changeSheet} />
+      <MapSheets
+        map={map}
+        maps={maps}
+        openSheet={openSheet}
+        onOpenSheet={changeSheet}
+        onCloseSheet={closeSheet}
+      />
     </>
   );
 }

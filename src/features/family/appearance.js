@@ -1,5 +1,5 @@
 export const LEVEL_STYLES = {
-  individual: { icon: 'smile', color: 'cyan' },
+  individual: { icon: 'location', color: 'cyan' },
   transgenerational: { icon: 'family', color: 'primary' },
   greater: { icon: 'globe', color: 'violet' },
 };

@@ -1,4 +1,4 @@
-import { memo, useEffect, useMemo, useState } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -15,6 +15,7 @@ import { CELL_HEIGHT, CELL_WIDTH } from '../model/arrangeFigures';
 const AVATAR_SIZE = 48;
 // Below the distance at which the screen's scroll view takes a touch.
 const DRAG_THRESHOLD = 5;
+const MAX_TAP_DISTANCE = 10;
 const LONG_PRESS_MS = 250;
 const LIFT_SCALE_GAIN = 0.15;
 const TIMING = { duration: MOTION_DURATION_MS };
@@ -68,6 +69,7 @@ export const DraggableFigureCell = memo(function DraggableFigureCell({
   const y = useSharedValue(top);
   const lift = useSharedValue(0);
   const dragOrigin = useSharedValue(null);
+  const pressStartRef = useRef(null);
   const [dropCount, setDropCount] = useState(0);
 
   useEffect(() => {
@@ -84,7 +86,7 @@ export const DraggableFigureCell = memo(function DraggableFigureCell({
     };
     const pan = Gesture.Pan()
       .maxPointers(1)
-      // Window coordinates, since the platforms disagree on translations inside a scaled view.
+      // Window coordinates do not depend on the transform of the view that is being moved.
       .onBegin(({ absoluteX, absoluteY }) => {
         dragOrigin.set({ x: x.get(), y: y.get(), absoluteX, absoluteY });
       })
@@ -105,6 +107,16 @@ export const DraggableFigureCell = memo(function DraggableFigureCell({
     return requiresLongPress ? pan.activateAfterLongPress(LONG_PRESS_MS) : pan.minDistance(DRAG_THRESHOLD);
   }, [id, requiresLongPress, onDrop, haptics, scale, x, y, lift, dragOrigin]);
 
+  /** The figure stays under the pointer during a drag or a pan, whose release must not count as a tap. */
+  function handlePress(event) {
+    const start = pressStartRef.current;
+    pressStartRef.current = null;
+    const distance =
+      start && Math.hypot(event.nativeEvent.pageX - start.pageX, event.nativeEvent.pageY - start.pageY);
+    if (lift.get() > 0 || distance > MAX_TAP_DISTANCE) return;
+    onPress(id);
+  }
+
   const animatedStyle = useAnimatedStyle(() => ({
     zIndex: lift.get() > 0 ? 1 : 0,
     transform: [
@@ -120,7 +132,10 @@ export const DraggableFigureCell = memo(function DraggableFigureCell({
       <Animated.View style={[styles.position, animatedStyle]}>
         <Touchable
           label={getFigureLabel(t, figure)}
-          onPress={() => lift.get() === 0 && onPress(id)}
+          onPressIn={({ nativeEvent: { pageX, pageY } }) => {
+            pressStartRef.current = { pageX, pageY };
+          }}
+          onPress={handlePress}
           style={styles.cell}
         >
           <CellContent figure={figure} />
@@ -132,6 +147,6 @@ export const DraggableFigureCell = memo(function DraggableFigureCell({
 
 const styles = StyleSheet.create({
   position: { position: 'absolute', left: 0, top: 0 },
-  cell: { width: CELL_WIDTH, height: CELL_HEIGHT, alignItems: 'center', userSelect: 'none' },
+  cell: { width: CELL_WIDTH, height: CELL_HEIGHT, alignItems: 'center' },
   name: { maxWidth: CELL_WIDTH - 4 },
 });

@@ -24,7 +24,7 @@ export function GenerationRow({ row: { generation, top, height }, scale, offsetX
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, userSelect: 'none' },
+  row: { position: 'absolute', left: SPACING.lg, right: SPACING.lg },
   divided: { borderTopWidth: 1, borderTopColor: colors.divider },
   label: { paddingTop: SPACING.sm },
 }));

@@ -8,6 +8,8 @@ import { clampNumber } from '../model/arrangeFigures';
 // A crowded map opens no smaller than this, at which names are still legible.
 const MIN_INITIAL_SCALE = 0.8;
 const MAX_SCALE = 1.8;
+// A scale this close to the fitting one snaps to it, so that a map is never pannable by a few points.
+const FIT_SNAP_FACTOR = 1.04;
 const ZOOM_FACTOR = 1.35;
 // Below the distance at which the screen's scroll view takes a touch.
 const PAN_THRESHOLD = 6;
@@ -15,7 +17,8 @@ const PAN_THRESHOLD = 6;
 /** Pan and zoom of a `layout` from `createCanvasLayout`. React learns the scale only when a zoom ends. */
 export function useViewport({ width, height, fitScale }) {
   const [chosenScale, setChosenScale] = useState(null);
-  const settledScale = Math.max(fitScale, chosenScale ?? MIN_INITIAL_SCALE);
+  const requestedScale = chosenScale ?? MIN_INITIAL_SCALE;
+  const settledScale = requestedScale > fitScale * FIT_SNAP_FACTOR ? requestedScale : fitScale;
   const scale = useSharedValue(settledScale);
   // The bottom centre shows first, where the user's own generation is.
   const offsetX = useSharedValue((width * (fitScale - settledScale)) / 2);

@@ -65,13 +65,12 @@ export function FigureForm({ mapId, figure, onDone }) {
       />
       <FigureTextField form={form} name="role" placeholder={t('family.figure.rolePlaceholder')} />
       <GenerationPicker value={generation} onChange={(value) => form.setField('generation', value)} />
-      {figure?.generation === generation && <PositionControl figure={figure} />}
       <RowGroup>
         {MARKS.map((mark) => (
           <MarkSwitch key={mark} form={form} mark={mark} />
         ))}
       </RowGroup>
-      <FigureTextField form={form} name="note" multiline minHeight={56} />
+      <FigureTextField form={form} name="note" multiline minHeight={44} />
       {/* The field at fault may have scrolled out of view. */}
       {errorMessage && (
         <Footnote icon="alert" color="danger">
@@ -90,6 +89,7 @@ export function FigureForm({ mapId, figure, onDone }) {
         <Button label={t('common.save')} onPress={form.saveFigure} />
       </ButtonRow>
       <DiscardButton form={form} />
+      {figure?.generation === generation && <PositionControl figure={figure} />}
     </>
   );
 }

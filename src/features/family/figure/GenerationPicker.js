@@ -44,18 +44,16 @@ export function GenerationPicker({ value, onChange }) {
       </Paragraph>
       <Inline wraps role="radiogroup" aria-label={t('family.figure.generation')}>
         {GENERATIONS.map(renderOption)}
-      </Inline>
-      {isLimitShown ? (
-        <Banner color="moderate" message={t('family.limits.generation')} />
-      ) : (
         <Button
           label={t('family.figure.earlierGeneration')}
           icon="add"
-          variant="text"
+          variant="tinted"
           isSmall
+          style={styles.earlier}
           onPress={() => setIsLimitShown(true)}
         />
-      )}
+      </Inline>
+      {isLimitShown && <Banner color="moderate" message={t('family.limits.generation')} />}
     </Column>
   );
 }
@@ -64,7 +62,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   label: { paddingHorizontal: SPACING.md },
   option: {
     flexGrow: 1,
-    minWidth: '45%',
     maxWidth: '100%',
     minHeight: MIN_TARGET_SIZE,
     justifyContent: 'center',
@@ -72,5 +69,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.card,
   },
+  earlier: { flexGrow: 1 },
   selected: { backgroundColor: colors.primary },
 }));

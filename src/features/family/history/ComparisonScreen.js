@@ -25,7 +25,7 @@ function SnapshotHeading({ label, snapshot }) {
       </Text>
       <Text weight="bold">{formatDay(snapshot.createdAt)}</Text>
       <Text variant="label" color="textSecondary">
-        {`${t(`family.levels.${snapshot.level}.shortName`)} · ${formatDate(snapshot.createdAt, 'time')}`}
+        {`${t(`family.levels.${snapshot.level}.shortName`)}\n${formatDate(snapshot.createdAt, 'time')}`}
       </Text>
     </Card>
   );

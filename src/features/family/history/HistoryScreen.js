@@ -35,8 +35,11 @@ export function HistoryScreen({ navigation, route }) {
   function renderRow({ id, date, level: snapshotLevel, belonging, hierarchy, balance }) {
     const rowProps = {
       ...LEVEL_STYLES[snapshotLevel],
-      title: `${t(`family.levels.${snapshotLevel}.shortName`)} · ${formatDayAndTime(date)}`,
-      subtitle: t('family.history.ratings', { belonging, hierarchy, balance }),
+      title: formatDayAndTime(date),
+      subtitle: [
+        t(`family.levels.${snapshotLevel}.name`),
+        t('family.history.ratings', { belonging, hierarchy, balance }),
+      ].join('\n'),
     };
     return selectedIds ? (
       <ChoiceRow

@@ -13,7 +13,7 @@ import { useCreateMap } from '../useCreateMap';
 import { MapTitleForm } from './MapTitleForm';
 
 /** Switches, creates, renames and deletes maps. `openSheet` is `menu`, `create`, `rename`, `delete` or null. */
-export function MapSheets({ map, maps, openSheet, onChangeSheet }) {
+export function MapSheets({ map, maps, openSheet, onOpenSheet, onCloseSheet }) {
   const { t } = useTranslation();
   const { records, settings } = useCore();
   const navigation = useNavigation();
@@ -21,8 +21,8 @@ export function MapSheets({ map, maps, openSheet, onChangeSheet }) {
   const runStorageAction = useStorageAction();
   const createAndSelectMap = useCreateMap();
   const showToast = useToast();
-  const closeSheet = () => onChangeSheet(null);
-  const getSheetProps = (name) => ({ isOpen: openSheet === name, onClose: closeSheet });
+  const closeSheet = () => onCloseSheet(openSheet);
+  const getSheetProps = (name) => ({ isOpen: openSheet === name, onClose: () => onCloseSheet(name) });
   const renameMap = (title) => runStorageAction(() => records.update(COLLECTION, map.id, { title }));
 
   function selectMap(familyMapId) {
@@ -31,7 +31,7 @@ export function MapSheets({ map, maps, openSheet, onChangeSheet }) {
   }
 
   async function openCreateSheet() {
-    if (await requirePremium('family')) onChangeSheet('create');
+    if (await requirePremium('family')) onOpenSheet('create');
   }
 
   async function deleteCurrentMap() {
@@ -55,7 +55,7 @@ export function MapSheets({ map, maps, openSheet, onChangeSheet }) {
         </RowGroup>
         <RowGroup>
           <Row icon="add" title={t('family.maps.create')} onPress={openCreateSheet} />
-          <Row icon="edit" title={t('family.maps.rename')} onPress={() => onChangeSheet('rename')} />
+          <Row icon="edit" title={t('family.maps.rename')} onPress={() => onOpenSheet('rename')} />
           <Row
             icon="info"
             title={t('family.intro.about')}
@@ -67,7 +67,7 @@ export function MapSheets({ map, maps, openSheet, onChangeSheet }) {
             titleColor="danger"
             title={t('family.maps.delete')}
             trailing={null}
-            onPress={() => onChangeSheet('delete')}
+            onPress={() => onOpenSheet('delete')}
           />
         </RowGroup>
       </Sheet>

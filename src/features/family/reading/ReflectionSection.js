@@ -35,9 +35,7 @@ export function ReflectionSection({ reading }) {
 
   return (
     <ReflectionCard text={reflection?.text}>
-      {reflection && !request.errorCode && (
-        <Banner color="moderate" message={t('family.reflection.outdated')} />
-      )}
+      {reflection && <Banner color="moderate" message={t('family.reflection.outdated')} />}
       <AiErrorBanner errorCode={request.errorCode} />
       <Text variant="label" color="textSecondary">
         {t('family.reflection.privacy')}
