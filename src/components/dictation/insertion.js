@@ -88,15 +88,13 @@ export function applyTranscript(previousInsertion, { currentText, transcript, ma
   const words = transcript.match(/\S+/g) ?? [];
   const newWords = selectNewWords(words, insertion.committedWords);
 
-  let text = currentText;
-  let wordCount = newWords.length;
-  for (; wordCount > 0; wordCount -= 1) {
-    const dictatedText = newWords.slice(0, wordCount).join(' ');
-    const candidateText = joinText(joinText(insertion.prefix, dictatedText), insertion.suffix);
-    if (isWithinLimit(candidateText, maxLength)) {
-      text = candidateText;
-      break;
-    }
+  for (let wordCount = newWords.length; wordCount > 0; wordCount -= 1) {
+    const head = joinText(insertion.prefix, newWords.slice(0, wordCount).join(' '));
+    const text = joinText(head, insertion.suffix);
+    if (!isWithinLimit(text, maxLength)) continue;
+    // A space that was added after the words joins the suffix, so that the cursor stays before it.
+    const suffix = text.slice(head.length);
+    return { insertion: { ...insertion, text, suffix, words }, isLimitReached: wordCount < newWords.length };
   }
-  return { insertion: { ...insertion, text, words }, isLimitReached: wordCount < newWords.length };
+  return { insertion: { ...insertion, words }, isLimitReached: newWords.length > 0 };
 }

@@ -8,7 +8,7 @@ import { RemainingTurns } from './RemainingTurns';
 import { isSendable } from './useConversation';
 
 /** It lies in the scrolling content, because its notices and crisis card can be taller than a footer. */
-export function MessageField({ unsentStore }) {
+export function MessageField({ unsentStore, onFocus }) {
   const { t } = useTranslation();
   const text = useStore(unsentStore);
   return (
@@ -19,6 +19,7 @@ export function MessageField({ unsentStore }) {
         placeholder={t('voice.placeholder')}
         multiline
         autoFocus
+        onFocus={onFocus}
         minHeight={56}
         maxHeight={180}
         maxLength={VOICE_MAX_LENGTH}

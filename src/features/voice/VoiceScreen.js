@@ -36,6 +36,8 @@ export function VoiceScreen() {
   const isWaiting = pendingText !== null;
   const hasMessages = exchanges.length > 0 || isWaiting || (hasUnsentText && !isTyping);
 
+  const scrollToEnd = () => scrollRef.current?.scrollToEnd();
+
   function toggleTyping() {
     recorder.resetRecorder();
     setIsTyping(!isTyping);
@@ -61,7 +63,7 @@ export function VoiceScreen() {
         )
       }
     >
-      <Column onLayout={() => hasMessages && scrollRef.current?.scrollToEnd()}>
+      <Column onLayout={() => hasMessages && scrollToEnd()}>
         {exchanges.map((exchange, index) => (
           <Exchange
             key={index}
@@ -90,7 +92,7 @@ export function VoiceScreen() {
         <RecognitionNotice recognition={recorder.recognition} />
       </Column>
       {!hasMessages && <Introduction />}
-      {isTyping && <MessageField unsentStore={unsentStore} />}
+      {isTyping && <MessageField unsentStore={unsentStore} onFocus={scrollToEnd} />}
       <LeaveConfirmation hasUnsentText={hasUnsentText} />
     </Screen>
   );
