@@ -22,6 +22,7 @@ export function BreathingScreen() {
   const createSession = useCreateSession('breathing');
   const [cycleCount, setCycleCount] = useState(DEFAULT_CYCLE_COUNT);
   const [run, setRun] = useState(null);
+  const totalSec = cycleCount * CYCLE_DURATION_SEC;
 
   // Closing the screen ends the run.
   useEffect(
@@ -35,7 +36,7 @@ export function BreathingScreen() {
     // The new run's checkpoints replace those of an unsaved earlier run.
     if (!(await runStorageAction(() => recoverBreathingRun(core)))) return;
     const session = await createSession({ intensityBefore, payload: { cycleCount } });
-    if (session) setRun(startRun(session, cycleCount * CYCLE_DURATION_SEC, Date.now()));
+    if (session) setRun(startRun(session, totalSec, Date.now()));
   }
 
   if (run) return <RunScreen run={run} Guide={BreathingGuide} onChange={setRun} />;
@@ -52,12 +53,10 @@ export function BreathingScreen() {
         titles={BREATHING_PHASES.map(({ name }) => t(`tools.breathing.phases.${name}.instruction`))}
       />
       <Stepper
-        label={t('tools.timed.length')}
+        label={`${t('tools.timed.length')} · ${formatDuration(totalSec, t)}`}
         value={cycleCount}
         maximum={MAX_CYCLE_COUNT}
-        formatValue={(count) =>
-          `${t('tools.breathing.cycleCount', { count })} · ${formatDuration(count * CYCLE_DURATION_SEC, t)}`
-        }
+        formatValue={(count) => t('tools.breathing.cycleCount', { count })}
         decreaseLabel={t('tools.breathing.fewer')}
         increaseLabel={t('tools.breathing.more')}
         onChange={setCycleCount}
