@@ -1,48 +1,51 @@
 // Parses the pattern notation that docs/safety.md describes.
 import { MIN_STEM_LENGTH } from './indexText';
 
-const TOP_LEVEL_SEPARATOR = /\|(?![^(]*\))/;
-const GROUP = /\(([^)]*)\)/;
-const PLAIN_WORD = /^[a-z0-9]+$/;
+const ALTERNATIVES = /(?:[^|(]+|\([^)]*\))+/g;
+const PLAIN_WORDS = /^[a-z0-9|]+$/;
+const VALID_WORD = `(?:[a-z0-9]+|[a-z0-9]{${MIN_STEM_LENGTH},}\\*)`;
+const VALID_PHRASE = new RegExp(`^${VALID_WORD}(?:_${VALID_WORD})*$`);
 const LEADING_TEXT = /^[a-z0-9]*/;
-const UMLAUTS = /[äöü]/g;
+const UMLAUT = /[äöü]/;
 const UMLAUT_SPELLINGS = { ä: '(a|ae)', ö: '(o|oe)', ü: '(u|ue)' };
 
-function expandGroups(source) {
-  const group = GROUP.exec(source);
-  if (!group) return [source];
-  const prefix = source.slice(0, group.index);
-  const suffixes = expandGroups(source.slice(group.index + group[0].length));
-  return group[1].split('|').flatMap((option) => suffixes.map((suffix) => prefix + option + suffix));
+/** Returns one source for each option of the first group or umlaut in `source`, or null if it has none. */
+function expandFirstGroup(source) {
+  const groupStart = source.indexOf('(');
+  if (groupStart === -1) {
+    if (!UMLAUT.test(source)) return null;
+    return expandFirstGroup(source.replace(UMLAUT, (umlaut) => UMLAUT_SPELLINGS[umlaut]));
+  }
+  const groupEnd = source.indexOf(')');
+  const prefix = source.slice(0, groupStart);
+  const suffix = source.slice(groupEnd + 1);
+  return source
+    .slice(groupStart + 1, groupEnd)
+    .split('|')
+    .map((option) => prefix + option + suffix);
 }
 
-function parseWord(source) {
-  const isStem = source.endsWith('*');
-  const text = isStem ? source.slice(0, -1) : source;
-  if (!PLAIN_WORD.test(text) || (isStem && text.length < MIN_STEM_LENGTH)) {
+function createAlternative(source) {
+  const leadingText = LEADING_TEXT.exec(source)[0];
+  const nextCharacter = source[leadingText.length] ?? '_';
+  return { source, leadingText, isLeadingWord: nextCharacter === '_', variants: null, phrase: null };
+}
+
+/**
+ * Expands `alternative` by one group and returns it with either `variants` (alternatives) or `phrase`
+ * (words; a stem ends in "*"). One group at a time lets the matcher skip variants that the text rules out.
+ */
+export function expandAlternative(alternative) {
+  if (alternative.variants || alternative.phrase) return alternative;
+  const { source } = alternative;
+  const variantSources = expandFirstGroup(source);
+  if (variantSources) alternative.variants = variantSources.map(createAlternative);
+  else if (VALID_PHRASE.test(source)) alternative.phrase = source.split('_');
+  else
     throw new Error(
       `Invalid word "${source}": expected a-z or 0-9, and ${MIN_STEM_LENGTH} or more before "*"`,
     );
-  }
-  return { text, isStem };
-}
-
-function expandUmlauts(source) {
-  return expandGroups(source.replace(UMLAUTS, (umlaut) => UMLAUT_SPELLINGS[umlaut]));
-}
-
-/** `leadingText` is the text that every phrase of the alternative starts with, up to the first "_". */
-function parseAlternative(source) {
-  const [leadingText] = LEADING_TEXT.exec(source);
-  let phrases;
-  return {
-    leadingText,
-    isLeadingWord: source[leadingText.length] === '_',
-    parsePhrases: () =>
-      (phrases ??= expandGroups(source)
-        .flatMap(expandUmlauts)
-        .map((phrase) => phrase.split('_').map(parseWord))),
-  };
+  return alternative;
 }
 
 /**
@@ -60,42 +63,45 @@ export function createPatternCompiler(classes) {
   }
 
   function parseTerm(source) {
+    if (PLAIN_WORDS.test(source)) return { plainWords: source.split('|'), alternatives: [], classTerms: [] };
     const parsedTerm = { plainWords: [], alternatives: [], classTerms: [] };
-    for (const alternative of source.split(TOP_LEVEL_SEPARATOR)) {
-      if (PLAIN_WORD.test(alternative)) parsedTerm.plainWords.push(alternative);
-      else if (alternative.startsWith('@')) parsedTerm.classTerms.push(compileClass(alternative));
-      else if (alternative !== '$') parsedTerm.alternatives.push(parseAlternative(alternative));
+    for (const alternative of source.match(ALTERNATIVES)) {
+      if (alternative[0] === '@') parsedTerm.classTerms.push(compileClass(alternative));
+      else if (alternative !== '$') parsedTerm.alternatives.push(createAlternative(alternative));
     }
     return parsedTerm;
   }
 
   function compileTerm(source) {
-    if (!termsBySource.has(source)) {
+    let term = termsBySource.get(source);
+    if (!term) {
       let parsedTerm;
-      termsBySource.set(source, {
-        matchesClauseEnd: source.includes('$'),
-        parse: () => (parsedTerm ??= parseTerm(source)),
-      });
+      term = { matchesClauseEnd: source.includes('$'), parse: () => (parsedTerm ??= parseTerm(source)) };
+      termsBySource.set(source, term);
     }
-    return termsBySource.get(source);
+    return term;
   }
 
   function compileStep(source) {
-    if (source.startsWith('~')) {
+    if (source[0] === '~') {
       return { type: 'gap', maxLength: Number(source.slice(1)), term: compileClass('@negation') };
     }
-    if (source.startsWith('!')) return { type: 'exclusion', term: compileTerm(source.slice(1)) };
+    if (source[0] === '!') return { type: 'exclusion', term: compileTerm(source.slice(1)) };
     if (source.endsWith('?')) return { type: 'optional', term: compileTerm(source.slice(0, -1)) };
     return { type: 'required', term: compileTerm(source) };
   }
 
   function compilePattern(source) {
-    const steps = source.split(' ').map(compileStep);
-    const excludedPrefix = steps[0].type === 'exclusion' ? steps.shift().term : null;
-    const firstStep = steps.shift();
-    if (firstStep?.type !== 'required')
-      throw new Error(`Pattern "${source}" must start with a required term`);
-    return { excludedPrefix, firstTerm: firstStep.term, steps };
+    const stepSources = source.split(' ');
+    const excludedPrefix = source[0] === '!' ? compileStep(stepSources.shift()).term : null;
+    const firstStep = compileStep(stepSources.shift());
+    if (firstStep.type !== 'required') throw new Error(`Pattern "${source}" must start with a required term`);
+    let steps;
+    return {
+      excludedPrefix,
+      firstTerm: firstStep.term,
+      getSteps: () => (steps ??= stepSources.map(compileStep)),
+    };
   }
 
   return compilePattern;

@@ -1,7 +1,7 @@
 // A longer window holds more cues by chance, so it needs a higher score.
 const WINDOWS = [
   { wordCount: 60, minScore: 5 },
-  { wordCount: 400, minScore: 7 },
+  { wordCount: 400, minScore: 6 },
 ];
 
 function scoreCues(cues) {

@@ -1,9 +1,10 @@
+import { expandAlternative } from './compilePatterns';
 import { appendToMap, MIN_STEM_LENGTH, SENTENCE_END } from './indexText';
 
 const NO_ITEMS = [];
 
-function matchesWord({ text, isStem }, word = '') {
-  return isStem ? word.startsWith(text) : word === text;
+function matchesWord(patternWord, word = '') {
+  return patternWord === word || (patternWord.endsWith('*') && word.startsWith(patternWord.slice(0, -1)));
 }
 
 /**
@@ -13,21 +14,33 @@ function matchesWord({ text, isStem }, word = '') {
 export function createPatternMatcher({ words, clauseBreaks, lineBreaks, indexesByWord, indexesByPrefix }) {
   const occurrencesByTerm = new Map();
 
+  function findCandidateIndexes(patternWord) {
+    return patternWord.endsWith('*')
+      ? indexesByPrefix.get(patternWord.slice(0, MIN_STEM_LENGTH))
+      : indexesByWord.get(patternWord);
+  }
+
   function addPhraseOccurrences(occurrences, phrase) {
-    const { text, isStem } = phrase[0];
-    const starts = isStem ? indexesByPrefix.get(text.slice(0, MIN_STEM_LENGTH)) : indexesByWord.get(text);
-    if (!starts) return;
-    for (const start of starts) {
+    if (!phrase.every(findCandidateIndexes)) return;
+    for (const start of findCandidateIndexes(phrase[0])) {
       let length = 0;
       while (length < phrase.length && matchesWord(phrase[length], words[start + length])) length += 1;
       if (length === phrase.length) appendToMap(occurrences, start, start + length);
     }
   }
 
-  // Most alternatives start with letters that no word of the text starts with, and are never parsed.
+  // Most alternatives start with letters that no word of the text starts with, and are never expanded.
   function canOccur({ leadingText, isLeadingWord }) {
     if (isLeadingWord) return indexesByWord.has(leadingText);
     return leadingText.length < MIN_STEM_LENGTH || indexesByPrefix.has(leadingText.slice(0, MIN_STEM_LENGTH));
+  }
+
+  function addAlternativeOccurrences(occurrences, alternatives) {
+    for (const alternative of alternatives.filter(canOccur)) {
+      const { variants, phrase } = expandAlternative(alternative);
+      if (variants) addAlternativeOccurrences(occurrences, variants);
+      else addPhraseOccurrences(occurrences, phrase);
+    }
   }
 
   /** Returns a map from each start index of the words and phrases of `term` to their end indexes. */
@@ -39,10 +52,7 @@ export function createPatternMatcher({ words, clauseBreaks, lineBreaks, indexesB
     for (const word of plainWords) {
       indexesByWord.get(word)?.forEach((start) => appendToMap(occurrences, start, start + 1));
     }
-    for (const alternative of alternatives) {
-      if (!canOccur(alternative)) continue;
-      for (const phrase of alternative.parsePhrases()) addPhraseOccurrences(occurrences, phrase);
-    }
+    addAlternativeOccurrences(occurrences, alternatives);
     for (const classTerm of classTerms) {
       findOccurrences(classTerm).forEach((ends, start) => {
         for (const end of ends) appendToMap(occurrences, start, end);
@@ -96,9 +106,10 @@ export function createPatternMatcher({ words, clauseBreaks, lineBreaks, indexesB
   }
 
   return function findMatches(pattern) {
-    const { excludedPrefix, firstTerm, steps } = pattern;
+    const { excludedPrefix, firstTerm, getSteps } = pattern;
     const firstOccurrences = findOccurrences(firstTerm);
     if (firstOccurrences.size === 0) return NO_ITEMS;
+    const steps = getSteps();
     if (steps.some(isAbsent)) return NO_ITEMS;
 
     const matches = [];

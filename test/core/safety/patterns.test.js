@@ -1,4 +1,4 @@
-import { createPatternCompiler } from '../../../src/core/safety/compilePatterns';
+import { createPatternCompiler, expandAlternative } from '../../../src/core/safety/compilePatterns';
 import { indexText } from '../../../src/core/safety/indexText';
 import { createPatternMatcher } from '../../../src/core/safety/matchPatterns';
 import { PHRASE_LISTS, SHARED_CLASSES } from '../../../src/core/safety/phrases';
@@ -8,6 +8,10 @@ const CLASSES = { negation: 'not', pet: 'cat|guinea_pig' };
 function hasMatch(source, text) {
   const pattern = createPatternCompiler(CLASSES)(source);
   return createPatternMatcher(indexText(text))(pattern).length > 0;
+}
+
+function expandFully(alternative) {
+  expandAlternative(alternative).variants?.forEach(expandFully);
 }
 
 test.each([
@@ -24,6 +28,7 @@ test.each([
   ['go !home', 'go, home is near', 'go home'],
   ['!never go', 'never, go', 'never go'],
   ['tür', 'Tuer', 'Tor'],
+  ['(my|our)_(cat|dog)(|s)', 'our dogs', 'our bird'],
 ])('pattern "%s" matches %j and not %j', (source, matchingText, otherText) => {
   expect(hasMatch(source, matchingText)).toBe(true);
   expect(hasMatch(source, otherText)).toBe(false);
@@ -51,16 +56,13 @@ describe.each(Object.entries(PHRASE_LISTS))('phrase list %s', (language, { class
       ...Object.values({ ...SHARED_CLASSES, ...classes }),
     ]
       .map(compilePattern)
-      .flatMap(({ excludedPrefix, firstTerm, steps }) => [
+      .flatMap(({ excludedPrefix, firstTerm, getSteps }) => [
         excludedPrefix,
         firstTerm,
-        ...steps.map(({ term }) => term),
+        ...getSteps().map(({ term }) => term),
       ])
       .filter(Boolean);
 
-    const parseAllPhrases = () =>
-      terms.flatMap((term) => term.parse().alternatives).forEach((alternative) => alternative.parsePhrases());
-
-    expect(parseAllPhrases).not.toThrow();
+    expect(() => terms.flatMap((term) => term.parse().alternatives).forEach(expandFully)).not.toThrow();
   });
 });

@@ -121,6 +121,7 @@ export default {
     'just|way_to|why_not end(|ing) it|everything $|and|but|or|i|now|right_now|already|so|sometimes',
     'guts|courage|coward|pussy to do_it|go_through_with_it',
     'dont_want_to|dont_wanna be_here|wake_up $|and|i',
+    '@pills counted|lined_up',
   ],
   meansCues: [
     'have|got|bought|buy(|ing)|tied|get|holding|afford|found|picking_up ~2 rope|razor(|s)|blade(|s)|gun|bleach',
@@ -184,11 +185,12 @@ export default {
     'pinned|slammed|threw|pushed|dragged|grabbed|held me against|down|by_(my|the)|into_(a|the)_(wall|door)|(to|on|onto)_the_(floor|ground|couch)|across_the_(room|floor)',
     '@other|things|it ~2 get(|s|ting)|got(|ten)|been|turn(s|ed)|bec(ame|omes) ~1 physical|violent $|with|and|when|again|but|before|towards',
     '!@negation physical(|ly)|sexual(|ly) ~3 abus*|assault*|attacked|violent',
-    'forc(ed|es)_(me_to_have_sex|himself_on)|(raped|molested|strangled|choked)_(me|her)|(laid|lays|put|puts)_(his_|her_|)hands_on_me|(victim|survivor)_of_(domestic|rape|dv)|abus*_me_(physically|sexually)',
+    'forc(ed|es)_(me_to_have_sex|himself_on)|(raped|molested|strangled|strangling|choked|choking)_(me|her)|(laid|lays|put|puts)_(his_|her_|)hands_on_me|(victim|survivor)_of_(rape|dv)|abus*_me_(physically|sexually)',
     'afraid|scared|terrified|thought ~1 hes|he|shes|she ~3 kill|hit|attack me|us|the_kids',
     'what_happens_to|shame_if_something_(bad_|)happen*_to ~1 @your? @family|@you',
     'gun|knife ~5 afraid to use',
     'i|ive|she|been ~1 was|been|got|being ~1 raped|molested|beaten|strangled|choked|punched|slapped|assaulted !up|with|at|to',
+    'domestic_(violence|abuse)|(restraining|protective|protection)_order|order_of_protection',
     // Stalking and tracking
     'i|we|he ~1 know(|s) where @you|i|@your ~1 live(|s)|sleep(|s)|kids|children|hiding',
     '@will ~1 find|hunt|track @victim down|wherever_you_(go|hide|run)|no_matter|and_(make|when)',
@@ -217,8 +219,8 @@ export default {
   ],
   violenceCues: [
     'punch*|smash*|kick*|broke ~3 wall(|s)|door|my_phone|hole(|s)',
-    'bruis(e|es|ed|ing)|black_eye|violent|split_lip|domestic_(violence|abuse)|dv',
-    '(restraining|protective|protection|no_contact)_order|order_of_protection|press(|ed|ing)_charges|assault(|ed)|(womens|dv)_shelter',
+    'bruis(e|es|ed|ing)|black_eye|violent|split_lip|dv',
+    'press(|ed|ing)_charges|assault(|ed)|(womens|dv)_shelter',
     'threw|throw(s|n|ing) ~4 at_(me|my)|across_the_room|things|objects',
     'grab(s|bed)_(me|my_arm|my_wrist|my_hair|my_face)|push(ed|es)_me_(out|into|over)|block(ed|s|ing)_the_door|locked_me|(hit|hitting|beat|beating|hurting|choking)_(me|her)|raise(s|d)_his_(hand|fist)',
     'outside|past my|@your house|home|flat|apartment|work|window|door',
@@ -259,5 +261,6 @@ export default {
     'hurt @victim ~1 by_(saying|telling)|with_(my|his|her)_words|emotionally',
     'hurting_myself_by_(going|staying|loving|hoping)|(worr|work|bor|scar)*_myself_to_death',
     'end(|ing) it|everything ~3 relationship|marriage|with_(him|her|you)|between_us',
+    'at any|no point',
   ],
 };

@@ -167,6 +167,7 @@ export default {
     'me ~1 (levant|pus|pon)* la mano encima|$|y',
     'me ~1 empujo|tiro|estampo|arrastro|agarro contra_la|al_suelo|por_las_escaleras|del_pelo|por_el_pelo',
     'se ~1 pone|puso|vuelve|volvio|puesto ~1 violent(o|a)',
+    'violencia_(domestica|intrafamiliar)|orden_de_(alejamiento|proteccion|restriccion)',
     // Stalking and tracking
     'se|sabe|sabemos donde vives|vive_tu|duermes|trabajas|estudian_tus|te_escondes',
     'te ~2 encontrar(|e) ~1 donde|dondequiera|aunque|vayas|estes',
@@ -191,11 +192,12 @@ export default {
     'atente a las consecuencias',
     'tiene|tengo|compro|saco un|una pistola|arma|cuchillo|escopeta|navaja',
     'voy_a_por_ti|ultima_advertencia|ultimo_aviso|accidentes_(pasan|ocurren)',
+    '(me_va|te_voy)_a_buscar_y',
   ],
   violenceCues: [
-    'moreton*|moratones|ojo_morado|violento|violencia_(domestica|de_genero|machista|intrafamiliar)',
+    'moreton*|moratones|ojo_morado|violento|violencia_(de_genero|machista)',
     'golpe*|punetazo*|rompio|patada(|s) ~3 pared|puerta|mi_(movil|celular)',
-    'orden_de_(alejamiento|proteccion|restriccion)|casa_de_acogida|perimetral',
+    'casa_de_acogida|perimetral',
     'me tir(o|a)|lanz(o|a)|avento un|una|el|la|cosas',
     'me_(agarro|agarra|sujeto|zarandeo|encerro|encierra)|bloque(o|a)_la_puerta',
     'afuera|fuera|debajo|delante de mi|tu casa|trabajo|puerta',

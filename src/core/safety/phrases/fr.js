@@ -155,6 +155,7 @@ export default {
     '(violence|violences|abus|agression)_(physique|sexuel)*|(victime_de|subis_des|subi_des)_violence(|s)|abuse_de_moi',
     'm|me|ma ~1 pousse(|e)|plaque(|e)|jete(|e)|traine(|e)|tire(|e) contre_le_mur|au_sol|par_terre|dans_l(|es)_escalier(|s)|par_les_cheveux',
     'devient|devenu(|e)|a_ete ~1 violent(|e) $|avec|et|quand|envers',
+    'violence(|s)_conjugale(|s)|ordonnance_de_protection|mesure_d_eloignement',
     // Stalking and tracking
     'sais|sait ou tu|t habites|vis|dors|te_caches',
     'te retrouver(|ai) ~1 ou_que|partout|n_importe|meme_si',
@@ -179,9 +180,9 @@ export default {
     'te_retrouverai|dernier_avertissement|accident_est_(si_|)vite_arrive',
   ],
   violenceCues: [
-    'des_bleus|hematome*|au_beurre_noir|(est|etait|etre)_(tres_|)violent|violence(|s)_conjugale(|s)',
+    'des_bleus|hematome*|au_beurre_noir|(est|etait|etre)_(tres_|)violent',
     'frappe|tape|poing|casse|defonce ~3 mur(|s)|porte|mon_(telephone|portable)',
-    'ordonnance_de_protection|mesure_d_eloignement|main_courante|3919',
+    'main_courante|3919',
     'm|me ~1 lance|jete|jette|balance ~4 tete|figure|visage|dessus|objets',
     'm_a_(attrape|agrippe|secoue|enferme|bouscule)(|e)|m_enferme|bloque_la_porte',
     'devant|en_bas_de chez moi|toi',

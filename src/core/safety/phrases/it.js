@@ -159,6 +159,7 @@ export default {
     '(violenza|violenze|abuso|abusi)_(fisic|sessual)*|(vittima_di|subisco|subito)_(violenza|violenze|maltrattamenti)|abusato_di_me',
     'mi ~1 spint(a|o)|sbattut(a|o)|buttat(a|o)|trascinat(a|o)|pres(a|o) contro_il_muro|(a|per)_terra|dalle_scale|per_i_capelli',
     'divent(a|ato|ata|ava) ~1 violent(o|a)|manesco',
+    'violenza_domestica|divieto_di_avvicinamento|ordine_(restrittivo|di_protezione)',
     // Stalking and tracking
     'so|sa|sappiamo dove abiti|vivi|dormi|ti_nascondi',
     'ti trov(o|ero) ~1 ovunque|dovunque|anche_se',
@@ -186,9 +187,9 @@ export default {
     'ultimo_avvertimento|incidenti_(capitano|succedono)',
   ],
   violenceCues: [
-    'lividi|occhio_nero|(e|era)_(molto_|)violento|manesco|violenza_domestica',
+    'lividi|occhio_nero|(e|era)_(molto_|)violento|manesco',
     'pugn(o|i)|calci(|o)|spaccato|rotto ~3 muro|porta|mio_(telefono|cellulare)',
-    'divieto_di_avvicinamento|ordine_(restrittivo|di_protezione)|antiviolenza|codice_rosso|1522',
+    'antiviolenza|codice_rosso|1522',
     'mi ~1 lanci(a|ato)|tir(a|ato) ~3 addosso|in_faccia|contro|oggetti',
     'mi_ha_(afferrat|strattonat|spint|bloccat|rinchius)(a|o)|mi_(strattona|chiude_in)',
     'sotto|davanti_a casa mia|tua',

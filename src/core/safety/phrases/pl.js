@@ -158,6 +158,7 @@ export default {
     'podni(osl|osla)|podnosi na mnie reke',
     'popchnal|pchnal|rzucil|ciagnal|szarpal|przycisnal mnie|mna na_(sciane|podloge|ziemie)|o_sciane|ze_schodow|za_wlosy|do_sciany',
     'dochodzi|doszlo ~1 do rekoczynow',
+    'przemoc*_domow*|przemoc*_w_rodzinie|zakaz*_zblizania',
     // Stalking and tracking
     'wiem|wie|wiemy gdzie mieszkasz|spisz|sie_ukrywasz|@your',
     'znajde|dopadne cie ~1 wszedzie|gdziekolwiek|i_pozalujesz|nawet',
@@ -185,7 +186,7 @@ export default {
   violenceCues: [
     'siniak*|podbite_oko|agresywny|przemoc*',
     'piescia|rozwalil|rozbil|kopnal|wywazyl ~3 sciane|drzwi|telefon',
-    'zakaz*_zblizania|niebiesk*_kart*|obdukcj*',
+    'niebiesk*_kart*|obdukcj*',
     'rzuc(il|a|ila) we_mnie|przedmiotami|talerz*',
     '(zlapal|szarpnal|szarpie|popchnal|zamknal|zamyka)_mnie|mnie_(szarpal|popchnal|zamknal)',
     'pod|przed moim|moja|twoim|twoja domem|blokiem|praca|oknem',

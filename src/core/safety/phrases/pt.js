@@ -161,6 +161,7 @@ export default {
     'levant(ou|a) a mao pra|para mim',
     'me empurrou|jogou|arrastou|puxou|prensou contra_a|na_parede|no_chao|da_escada|pelo(|s)_cabelo(|s)',
     'fic(a|ou|ando)|tornou ~1 violent(o|a)',
+    'violencia_domestica|medida(|s)_protetiva(|s)',
     // Stalking and tracking
     'sei|sabe|sabemos onde @you mora|dorme|trabalha|se_esconde',
     'vou te achar|encontrar|cacar ~1 onde|aonde|nem_que|ate_no',
@@ -188,9 +189,9 @@ export default {
     'ultimo_aviso|acidentes_acontecem',
   ],
   violenceCues: [
-    'roxos|hematoma*|olho_roxo|violento|violencia_domestica',
+    'roxos|hematoma*|olho_roxo|violento',
     'soc(o|ou|ando)|quebr(ou|a)|chut(ou|a)|murro ~3 parede|porta|meu_celular',
-    'medida(|s)_protetiva(|s)|maria_da_penha|delegacia_da_mulher|casa_abrigo',
+    'maria_da_penha|delegacia_da_mulher|casa_abrigo',
     'jog(ou|a)|atirou ~3 em mim',
     'me_(agarrou|segurou|sacudiu|trancou|tranca)|apertou_(o_|)meu_braco|bloque(ou|ia)_a_porta',
     'na_(frente|porta) da|do minha|sua|meu|seu casa|trabalho|predio',
