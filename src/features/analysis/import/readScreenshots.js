@@ -1,4 +1,4 @@
-import { createMessages } from '../conversation/messages';
+import { createMessages } from '../messages';
 import { parseScreenshots } from '../parseScreenshots';
 
 /**

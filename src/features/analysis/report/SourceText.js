@@ -6,7 +6,7 @@ import { withOpacity } from '../../../ui/colors';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme';
 import { PATTERN_COLORS } from '../../../ui/toxicityColors';
-import { parseTranscript } from '../conversation/transcript';
+import { parseTranscript } from '../../../core/ai/transcript';
 import { splitByQuotes } from './splitByQuotes';
 
 const COLLAPSED_LINE_COUNT = 12;

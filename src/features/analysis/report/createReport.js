@@ -1,6 +1,6 @@
 import { getBand, normalizePattern } from '../../../core/ai/toxicity';
 import { createRecordId } from '../../../core/records/createRecordRepository';
-import { parseTranscript } from '../conversation/transcript';
+import { parseTranscript } from '../../../core/ai/transcript';
 
 /** Returns `outgoing`, `incoming`, `both` when each side wrote these words, or `unknown`. */
 export function findQuoteSender(messages, quoteText) {

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useCore } from '../../../core/CoreContext';
 import { isBlank } from '../../../core/utilities/text';
-import { insertMessage, removeMessage, updateMessage } from '../conversation/messages';
+import { insertMessage, removeMessage, updateMessage } from '../messages';
 import { DRAFT_KEYS } from '../draftKeys';
 
 /** Changes the conversation draft, with undo, and holds the message that is open in the sheet. */

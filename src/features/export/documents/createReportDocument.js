@@ -1,4 +1,4 @@
-import { isBlank } from '../../../core/utilities/text';
+import { parseTranscript } from '../../../core/ai/transcript';
 import { PATTERN_COLORS } from '../../../ui/toxicityColors';
 import { html } from './html';
 import {
@@ -9,8 +9,6 @@ import {
   renderSection,
   renderWrittenText,
 } from './layout';
-
-const SENDER_PREFIX = /^\s*(me|them)\s*:\s*/i;
 
 function renderSummary({ score, band, dominantPattern, summary }, t) {
   return html`<div class="card">
@@ -40,20 +38,17 @@ function renderQuote({ text, pattern, explanation, sender }, t) {
   </div>`;
 }
 
-/** The stored prefixes are English in every language. */
-function renderMessage(line, t) {
-  const [prefix = '', senderName] = SENDER_PREFIX.exec(line) ?? [];
-  const direction = senderName?.toLowerCase() === 'me' ? 'outgoing' : 'incoming';
-  const sender = senderName && html`<b>${t(`toxicity.senders.${direction}`)}</b>`;
-  return html`<div class="message">${sender}<span>${line.slice(prefix.length)}</span></div>`;
+function renderMessage({ direction, text }, t) {
+  const sender = direction !== 'unknown' && html`<b>${t(`toxicity.senders.${direction}`)}</b>`;
+  return html`<div class="message">${sender}<span>${text}</span></div>`;
 }
 
 /** @param {import('./layout').DocumentContext} context */
 export function createReportDocument(report, { includesSourceText }, context) {
   const { t, formatters } = context;
-  const lines = includesSourceText ? report.sourceText.split(/[\r\n]+/).filter((line) => !isBlank(line)) : [];
+  const sourceMessages = includesSourceText ? parseTranscript(report.sourceText) : [];
   const quotes = report.quotes.map((quote) => renderQuote(quote, t));
-  const messages = lines.map((line) => renderMessage(line, t));
+  const messages = sourceMessages.map((message) => renderMessage(message, t));
   return createDocument(
     {
       title: t('export.report.title'),

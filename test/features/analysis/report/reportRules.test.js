@@ -1,4 +1,4 @@
-import { parseTranscript } from '../../../../src/features/analysis/conversation/transcript';
+import { parseTranscript } from '../../../../src/core/ai/transcript';
 import { findQuoteSender } from '../../../../src/features/analysis/report/createReport';
 import { getReplyQuote, listPatternAdvice } from '../../../../src/features/analysis/report/reportAdvice';
 import { splitByQuotes } from '../../../../src/features/analysis/report/splitByQuotes';

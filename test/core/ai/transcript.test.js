@@ -1,10 +1,6 @@
 import fc from 'fast-check';
-import { createMessages } from '../../../../src/features/analysis/conversation/messages';
-import {
-  formatTranscript,
-  parseTranscript,
-  splitIntoParts,
-} from '../../../../src/features/analysis/conversation/transcript';
+import { createMessages } from '../../../src/features/analysis/messages';
+import { formatTranscript, parseTranscript, splitIntoParts } from '../../../src/core/ai/transcript';
 
 const SEED = 20270111;
 const messagesArbitrary = fc

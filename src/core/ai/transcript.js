@@ -1,4 +1,4 @@
-import { countCharacters, isBlank } from '../../../core/utilities/text';
+import { countCharacters, isBlank } from '../utilities/text';
 
 // The server's prompt knows these prefixes, so they are the same in every language.
 const PREFIXES = { outgoing: 'Me: ', incoming: 'Them: ', unknown: '' };
@@ -14,7 +14,7 @@ export function formatTranscript(messages) {
 }
 
 /** Returns `{direction, text}` of one line; without a prefix the direction is `unknown`. */
-export function parseTranscriptLine(line) {
+function parseTranscriptLine(line) {
   const match = PREFIX_PATTERN.exec(line);
   if (!match) return { direction: 'unknown', text: line };
   return {

@@ -1,5 +1,5 @@
-import { isBlank } from '../../../core/utilities/text';
-import { toSingleLine } from './transcript';
+import { isBlank } from '../../core/utilities/text';
+import { toSingleLine } from '../../core/ai/transcript';
 
 const OPPOSITE_DIRECTIONS = { outgoing: 'incoming', incoming: 'outgoing', unknown: 'unknown' };
 
