@@ -1,4 +1,7 @@
 import { ORDERS } from './constants';
+import { EMPTY_FIGURE } from './figureFields';
+
+const COPIED_FIELDS = ['id', 'figureKey', 'x', 'y', ...Object.keys(EMPTY_FIGURE)];
 
 export const isFullyRated = (ratings) => ORDERS.every((order) => Boolean(ratings?.[order]));
 
@@ -13,31 +16,7 @@ export function isReflectionCurrent(reflection, answers) {
   return Boolean(reflection) && Object.keys(answers).every((key) => reflection.answers[key] === answers[key]);
 }
 
-const copyFigure = ({
-  id,
-  figureKey,
-  name,
-  role,
-  note,
-  generation,
-  x,
-  y,
-  excluded,
-  difficultFate,
-  isSelf,
-}) => ({
-  id,
-  figureKey,
-  name,
-  role,
-  note,
-  generation,
-  x,
-  y,
-  excluded,
-  difficultFate,
-  isSelf,
-});
+const copyFigure = (figure) => Object.fromEntries(COPIED_FIELDS.map((field) => [field, figure[field]]));
 
 /** Returns the fields of a snapshot record. A `reflection` on other answers is left out. */
 export function createSnapshot({ mapId, answers, reflection, figures }) {
