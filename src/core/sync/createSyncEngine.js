@@ -2,7 +2,7 @@ import { SECURE_KEYS } from '../storage/secureKeys';
 import { createTaskQueue } from '../utilities/createTaskQueue';
 import { createGroupClient } from './createGroupClient';
 import { createSyncStore } from './createSyncStore';
-import { listSecrets, markForDeletion, removeSecrets, replaceGroup } from './credentials';
+import { listSecrets, markForDeletion, removeSecrets, replaceGroup, requireGroup } from './credentials';
 import { getErrorCode, SyncError, throwIfCancelled } from './SyncError';
 
 // These two modules import the cryptography, which a launch with sync off never evaluates.
@@ -86,9 +86,10 @@ export function createSyncEngine({ services, api, records, settings, subscriptio
 
   async function runTransfer(signal, transfer) {
     throwIfCancelled(signal);
+    const group = requireGroup(getCredentials());
     status.setState({ isRunning: true });
     try {
-      await transfer(await openGroup({ api, store, records, signal, yieldToUi }));
+      await transfer(await openGroup({ group, api, store, records, signal, yieldToUi }));
     } catch (error) {
       if (MISSING_GROUP_CODES.includes(error.code)) await stopForMissingGroup(error.code);
       throw error;
@@ -148,10 +149,10 @@ export function createSyncEngine({ services, api, records, settings, subscriptio
     },
 
     hasCloudCopy: async () => listSecrets(await loadCredentials()).length > 0,
-    getCode: async () => (await loadCredentials()).group.code,
+    getCode: async () => requireGroup(await loadCredentials()).code,
 
     async listDevices(signal) {
-      const { group } = await loadCredentials();
+      const group = requireGroup(await loadCredentials());
       return createGroupClient(api, group.secret, signal).listDevices();
     },
 

@@ -1,5 +1,6 @@
 import { SECURE_KEYS } from '../storage/secureKeys';
 import { parseJsonObject } from '../utilities/parseJson';
+import { SyncError } from './SyncError';
 
 /**
  * The single SecureStore value of sync. This module is on the launch path and imports no cryptography.
@@ -18,6 +19,12 @@ export const MAX_SECRET_COUNT = 38;
 
 export function listSecrets({ group, previousSecrets, pendingDeletionSecrets }) {
   return [...pendingDeletionSecrets, ...previousSecrets, ...(group ? [group.secret] : [])];
+}
+
+/** Throws when a 410 or 404 removed the group between a tap and the execution of its command. */
+export function requireGroup({ group }) {
+  if (!group) throw new SyncError('sync_group_deleted');
+  return group;
 }
 
 /** Rejects when the read fails, so that no caller overwrites secrets that it could not read. */

@@ -28,9 +28,8 @@ async function resetStaleCheckpoint({ store, records }, fingerprint) {
   await store.updateCheckpoint({ fingerprint, formatVersion: FORMAT_VERSION });
 }
 
-/** Prepares the current group on the device and on the server, and returns its two transfers. */
-export async function openGroup({ api, store, records, signal, yieldToUi }) {
-  const { group } = store.getCredentials();
+/** Prepares `group` on the device and on the server, and returns its two transfers. */
+export async function openGroup({ group, api, store, records, signal, yieldToUi }) {
   const client = createGroupClient(api, group.secret, signal);
   const context = { client, key: deriveRecordKey(group.code), store, records, signal, yieldToUi };
 

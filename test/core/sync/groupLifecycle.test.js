@@ -102,6 +102,14 @@ test('a 410 turns sync off, keeps local data, and is remembered until it is dism
   expect(device.getStatus().stopReason).toBeNull();
 });
 
+test('a reset that follows a 410 creates no code', async () => {
+  const first = await loadFirstDevice();
+  server.handleRequest({ method: 'delete', secret: first.secret });
+  await first.runSync();
+  await expect(first.sync.resetCode()).rejects.toMatchObject({ code: 'sync_group_deleted' });
+  expect(await first.sync.hasCloudCopy()).toBe(false);
+});
+
 test('a 404 stops sync instead of recreating the group under stale cursors', async () => {
   const first = await loadFirstDevice();
   server.groups.clear();

@@ -8,7 +8,9 @@ import { createSyncEngine } from '../../../../src/core/sync/createSyncEngine';
 const STORAGE_METHODS = ['getItem', 'multiGet', 'getAllKeys', 'setItem', 'multiSet', 'multiRemove'];
 const SECURE_STORAGE_METHODS = ['getItem', 'setItem', 'removeItem'];
 const FAULT_PROBABILITY = 0.02;
-const NEVER_SETTLED = new Promise(() => {});
+
+// A shared promise would retain every killed process until the test file ends.
+const suspendForever = () => new Promise(() => {});
 
 /**
  * A device that runs the real repository and engine. `launch` kills its previous process, which then
@@ -22,10 +24,10 @@ export function createSimulatedDevice(world, token) {
   /** Runs `operation` after a random delay. Its result never reaches a killed process. */
   async function runInProcess(processId, maxDelay, operation) {
     await random.skipMicrotasks(maxDelay);
-    if (processId !== currentProcessId) return NEVER_SETTLED;
+    if (processId !== currentProcessId) return suspendForever();
     const result = await operation();
     await random.skipMicrotasks(maxDelay);
-    return processId === currentProcessId ? result : NEVER_SETTLED;
+    return processId === currentProcessId ? result : suspendForever();
   }
 
   const bindService = (processId, service, methodNames) =>
