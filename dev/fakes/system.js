@@ -92,7 +92,11 @@ export function createFakeLinking() {
     emitUrl: emit,
     /** Queue an Error to simulate a URL that no app handles. */
     setNextResult: results.add,
-    getInitialUrl: async () => linking.initialUrl,
+    async getInitialUrl() {
+      const url = linking.initialUrl;
+      linking.initialUrl = null;
+      return url;
+    },
     setInitialUrl(url) {
       linking.initialUrl = url;
     },

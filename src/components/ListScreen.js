@@ -25,10 +25,14 @@ export function ListScreen({
   listRef,
   ...frameProps
 }) {
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const paddingHorizontal = GUTTER + Math.max(0, (width - MAX_CONTENT_WIDTH) / 2);
   const hasFailed = source?.status === 'error';
-  const emptyContent = source?.status === 'loading' ? <RowsSkeleton /> : !hasFailed && empty;
+
+  function renderEmpty(visibleHeight) {
+    if (source?.status === 'loading') return <RowsSkeleton />;
+    return hasFailed ? null : <Column style={!header && { minHeight: visibleHeight }}>{empty}</Column>;
+  }
 
   function renderListItem({ item, index }) {
     if (renderItem) return renderItem(item, index);
@@ -54,7 +58,7 @@ export function ListScreen({
           ListHeaderComponent={
             header ? <Column style={{ paddingBottom: SPACING.md }}>{header}</Column> : null
           }
-          ListEmptyComponent={emptyContent || null}
+          ListEmptyComponent={renderEmpty(height - paddingTop - paddingBottom)}
           ListFooterComponent={hasFailed ? <LoadError onRetry={source.retry} /> : listFooter}
         />
       )}

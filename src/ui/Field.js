@@ -65,7 +65,7 @@ export function Field({
           <Input
             ref={inputRef}
             aria-label={label}
-            placeholderTextColor={colors.textSecondary}
+            placeholderTextColor={colors.placeholder}
             selectionColor={colors.primary}
             keyboardAppearance={scheme}
             maxFontSizeMultiplier={2}

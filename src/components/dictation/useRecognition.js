@@ -65,7 +65,9 @@ export function useRecognition(listeners) {
 
   async function downloadModel() {
     setNotice('downloading');
-    const result = await lock.runWithSystemUi(speech.downloadModel).catch(() => 'cancelled');
+    const result = await lock
+      .runWithSystemUi(speech.downloadModel, { resolvesAtLaunch: true })
+      .catch(() => 'cancelled');
     setNotice((current) => (current === 'downloading' ? NOTICES_BY_DOWNLOAD_RESULT[result] : current));
   }
 

@@ -70,13 +70,11 @@ export async function loadLock({ secureStorage, authentication, appState, screen
       return;
     }
     store.setState({ isForeground: false });
-    systemUi.recordForegroundExit();
     if (state === 'background') handleBackground();
   }
 
   async function runAuthentication(prompt) {
     const result = await systemUi.runTask(() => authentication.authenticate(prompt)).catch(() => 'failed');
-    systemUi.endGracePeriod();
     // The result can precede the foreground event, and time on the passcode screen is no absence.
     if (result === 'success' && backgroundStart) backgroundStart = readClocks();
     activeAuthentication = null;

@@ -1,40 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
-import { useServices } from '../../core/CoreContext';
+import { DateControl } from '../../components/DateControl';
 import { useFormatters } from '../../core/i18n/useFormatters';
-import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Row, RowGroup } from '../../ui/Row';
-import { useTheme } from '../../ui/theme';
 
 const PRESET_DAY_COUNTS = [7, 30, 90];
 
-function DateRow({ label, ...pickerProps }) {
-  const { i18n } = useTranslation();
-  const { Component: DatePicker } = useServices().datePicker;
-  const { colors, scheme } = useTheme();
-  const dateText = useFormatters().formatDate(pickerProps.value);
-  const renderTrigger = (openPicker) => (
-    <Button
-      label={dateText}
-      accessibilityLabel={`${label}, ${dateText}`}
-      variant="tinted"
-      isSmall
-      onPress={openPicker}
-    />
-  );
-  const picker = (
-    <DatePicker
-      {...pickerProps}
-      accessibilityLabel={label}
-      language={i18n.language}
-      colorScheme={scheme}
-      accentColor={colors.primary}
-      renderTrigger={renderTrigger}
-    />
-  );
-  return <Row title={label} trailing={picker} />;
+function DateRow(props) {
+  return <Row title={props.label} trailing={<DateControl {...props} />} />;
 }
 
 /** `period` is a number of recent days, `all` or `custom`; `range` is its `{start, end}`. */

@@ -45,7 +45,8 @@ export function Alternatives({ rewrite }) {
     });
   }
 
-  const shareAlternative = (tone) => lock.runWithSystemUi(() => services.share.shareText(rewrite[tone]));
+  const shareAlternative = (tone) =>
+    lock.runWithSystemUi(() => services.share.shareText(rewrite[tone]), { resolvesAtLaunch: true });
   const showFailure = () => showToast({ icon: 'alert', message: t('rewrite.actionFailed') });
 
   return TONES.map((tone) => (

@@ -140,9 +140,15 @@ describe('system UI', () => {
   });
 
   test('a share sheet that opens just after its task resolves does not lock', async () => {
-    await lock.runWithSystemUi(async () => {});
+    await lock.runWithSystemUi(async () => {}, { resolvesAtLaunch: true });
     spendInBackground(5000);
     expect(getState().isLocked).toBe(false);
+  });
+
+  test('leaving just after a permission that needed no dialog locks', async () => {
+    await lock.runWithSystemUi(async () => 'granted');
+    spendInBackground(100);
+    expect(getState().isLocked).toBe(true);
   });
 
   test('the exemption ends when the system UI closes', async () => {
