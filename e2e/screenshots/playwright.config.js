@@ -23,5 +23,13 @@ module.exports = defineConfig({
       viewport: { width: 320, height: 568 },
       safeAreaInsets: SMALL_PHONE_INSETS,
     }),
+    createProject('large-text', { colorScheme: 'dark', safeAreaInsets: NOTCHED_PHONE_INSETS, fontScale: 2 }),
+    createProject('polish-tablet', {
+      colorScheme: 'light',
+      locale: 'pl-PL',
+      viewport: { width: 820, height: 1180 },
+      deviceScaleFactor: 1,
+      contextOptions: { reducedMotion: 'reduce' },
+    }),
   ],
 });

@@ -1,9 +1,12 @@
 const { test: baseTest, expect } = require('@playwright/test');
 const { AppDriver } = require('./AppDriver');
+const { emulateFontScale } = require('./emulateFontScale');
 
 const test = baseTest.extend({
   /** `{top, bottom}` in CSS pixels, or null for none. */
   safeAreaInsets: [null, { option: true }],
+  /** The system text size; 2 is 200%. */
+  fontScale: [1, { option: true }],
   /** Where `app.capture` writes. The default is the test's output directory. */
   screenshotDirectory: [null, { option: true }],
 
@@ -11,7 +14,8 @@ const test = baseTest.extend({
     await provide({ locale, safeAreaInsets, screenshotDirectory: screenshotDirectory ?? testInfo.outputDir });
   },
 
-  async app({ page, driverOptions }, provide) {
+  async app({ page, driverOptions, fontScale }, provide) {
+    if (fontScale !== 1) await emulateFontScale(page, fontScale);
     const app = new AppDriver(page, driverOptions);
     await provide(app);
     await app.finishTest();

@@ -12,6 +12,7 @@ export async function loadSettings({ storage, localization }, onWriteError) {
     consentAt: null,
     syncEnabled: false,
     helpRegionCode: null,
+    familyMapId: null,
     freeUsage: { analyses: 0, rewrites: 0, voice: 0, monthKey: '' },
   };
   const { store, flush } = await loadPersistedStore({ storage, key: 'settings', defaults, onWriteError });
