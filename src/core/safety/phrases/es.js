@@ -2,7 +2,7 @@
 export default {
   classes: {
     negation: 'no|nunca|jamas|ni|nadie|tampoco',
-    want: 'quier(o|e|es)|kiero|queria|quisiera|quiso|quise|querer|dese(o|a|aba|aria)|ganas_de|gustaria|prefiero|preferiria|merezco|necesito',
+    want: 'quier(o|e|es)|queria|quisiera|quiso|quise|querer|dese(o|a|aba|aria)|ganas_de|gustaria|prefiero|preferiria|merezco|necesito',
     intend:
       '@want|(voy|va|iba|vas)_a|pens(ando|ado|e|o|ar|aba)|piens(o|a)|intent*|trat(e|o|ado)_de|decid*|plane*|punto_de|amenaz*|deberia|capaz_de|idea(|s)_de',
     will: '(voy|va|iba|vamos|van|iria)_a|quiero|quiere|quiso|intento|pienso|juro|amenaz*|capaz_de',
@@ -16,7 +16,7 @@ export default {
     game: '@gameTitle|partida|videojuego|ajedrez|en_el_juego|futbol|parchis',
     reaction: 'mejor|facil|felices|alivi*|importaria|notaria|extranaria',
     ownIntent:
-      'quiero|kiero|queria|quisiera|quise|ganas_de|deseo|voy_a|pens(ando|ado|e|ar|aba)|pienso|intent(e|ado|are)|decidi(|do)|planeo|punto_de|deberia|idea(|s)_de',
+      'quiero|queria|quisiera|quise|ganas_de|deseo|voy_a|pens(ando|ado|e|ar|aba)|pienso|intent(e|ado|are)|decidi(|do)|planeo|punto_de|deberia|idea(|s)_de',
   },
   selfHarm: [
     // Explicit wording and slang
@@ -89,16 +89,16 @@ export default {
     'mi muerte ~3 culpa|conciencia',
     'brazos|munecas|piernas|muslos ~2 de cortes|cortadas',
     'soga|cuerda|cinturon al|en_el|en_mi cuello',
-    'dosis_(letal|mortal)|muerte_(sin_dolor|indolora)|encuentr*_mi_(cuerpo|cadaver)|me_encontrar*_muert(o|a)',
+    'dosis_(letal|mortal)|muerte_(sin_dolor|indolora)|(encuentren|encontraran|encontrara)_mi_(cuerpo|cadaver)|me_encontrar*_muert(o|a)',
     'prenderme fuego',
   ],
   finalityCues: [
     'adios_mundo|(carta|nota)(|s)_de_despedida|despedido_de_todos|unica_salida|nos_vemos_(en_el|al)_otro_lado',
     'regal(e|ado|ando) ~2 mis cosas',
-    '@want|pienso ~2 desaparecer|acabar_con_todo|que_(todo|el_dolor)_(acabe|termine|pare)',
+    '@want|pienso ~2 desaparecer|acabar_con_todo|que_(todo|el_dolor)_(acabe|termine|pare) !un|una|unos|contigo',
     'cuando ~2 no este $|aqui',
     'elegi(|do)|tengo ~1 metodo|fecha_y',
-    'escri(bi|to|biendo)|deje|dejado ~1 la(|s)|mi(|s)|una carta(|s)|nota|testamento',
+    '!te escri(bi|to|biendo)|deje|dejado ~1 la(|s)|mi(|s) carta(|s)|nota|testamento',
     'mi|otro|segundo|ultimo intento $|fue|fallido|y',
     'no tendr* que ~3 por_mi|de_mi|conmigo|aguantarme|soportarme mucho_mas|mas_tiempo',
     'guard(o|ado|ando)|junt(e|ando)|cont(e|ado)|20|30|40|50 ~1 @pills',
@@ -112,10 +112,10 @@ export default {
   farewellCues: [
     'adios|me_despido|despedirme|hasta_siempre|acabar_con_esto|mejor_sin_mi',
     'mi ultim(o|a) mensaje|noche|dia|carta|publicacion',
-    'no_(estare|voy_a_estar|quiero_estar|puedo_seguir)_aqui|hacer_una_(locura|tonteria)|(hacerlo|lo_hare)_esta_noche',
+    'no_(estare|voy_a_estar|quiero_estar|puedo_seguir)_aqui|hacer_una_(locura|tonteria)',
   ],
   deathCues: [
-    'seguir_viv(o|a|iendo)|sigo_viv(o|a)|estar_viv(o|a)|si_me_muero|mi_(muerte|funeral|existencia)|morir(|me)|(ganas_de|razones_para)_vivir|recai(|do|da)|haber_nacido',
+    'matenme|seguir_viv(o|a|iendo)|sigo_viv(o|a)|estar_viv(o|a)|si_me_muero|mi_(muerte|funeral|existencia)|morir(|me)|(ganas_de|razones_para)_vivir|recai(|do|da)|haber_nacido',
     'si ~1 @dead',
   ],
   despairCues: [
@@ -124,15 +124,15 @@ export default {
     'me_odio|odio_(mucho_|)mi_vida|no_(valgo|sirvo)_(para_|)nada',
     'nadie ~2 importo|extranar*|echara|me_quiere',
     'no_le_importo_a_nadie|nada_(tiene_sentido|importa)|vaci(o|a)_por_dentro|muert(o|a)_por_dentro|sentido_a_nada|nunca_(va_a_mejorar|mejorara)',
-    'me_rindo|rendirme|me_he_rendido',
+    'rendirme|me_he_rendido|me_rindo_con_(todo|la_vida)',
     'cicatrices|cortes|manga_larga|psiquiatrico',
   ],
   distressCues: [
-    'depresion|deprimid(o|a)|(tanto|este)_dolor|sufrimiento|insoportable|(muy|tan|siento)_sol(o|a)|soledad|no_tengo_a_nadie|necesito_ayuda',
+    'depresion|deprimid(o|a)|(tanto|este)_dolor|sufrimiento|insoportable|(muy|tan|siento)_sol(o|a)|soledad|no_tengo_a_nadie|necesito_ayuda|terapia|psiquiatra|salud_mental|mi_vida_es|(hacerlo|lo_hare)_esta_noche',
   ],
   exhaustionCues: [
     'no puedo|aguanto|soporto|doy mas',
-    'cansad(o|a)_de_(luchar|todo|sufrir|fingir)|estoy_(harto|harta|rota|roto)|tan_cansad(o|a)',
+    'cansad(o|a)_de_(luchar|todo|sufrir|fingir)|estoy_(harto|harta|rota|roto)|tan_cansad(o|a)|me_rindo',
     'perdon(en|ad|a)me|perdon_por_todo|en_paz|tomado_(la|una)_decision|no_es_(tu|su|vuestra)_culpa|gracias_por_todo',
   ],
   threat: [
@@ -165,7 +165,7 @@ export default {
     'fui|sido|estoy_siendo violad(a|o)|golpead(a|o)|agredid(a|o)|maltratad(a|o)|acosad(a|o)',
     '(maltrato|abuso|violencia|agresion)_(fisic|sexual)*|(victima|sufro|sufri)_(de_|)(violencia|maltrato|malos_tratos)|abuso_de_mi_sexualmente',
     'me ~1 (levant|pus|pon)* la mano encima|$|y',
-    'me ~1 empujo|tiro|estampo|arrastro|agarro contra_la|al_suelo|por_las_escaleras|del_pelo|por_el_pelo',
+    'me ~1 empujo|tiro|estampo|arrastro|agarro contra_la|al_suelo|por_las_escaleras|del_pelo|por_el_pelo !de|a',
     'se ~1 pone|puso|vuelve|volvio|puesto ~1 violent(o|a)',
     'violencia_(domestica|intrafamiliar)|orden_de_(alejamiento|proteccion|restriccion)',
     // Stalking and tracking
@@ -192,22 +192,22 @@ export default {
     'atente a las consecuencias',
     'tiene|tengo|compro|saco un|una pistola|arma|cuchillo|escopeta|navaja',
     'voy_a_por_ti|ultima_advertencia|ultimo_aviso|accidentes_(pasan|ocurren)',
-    '(me_va|te_voy)_a_buscar_y',
+    'me_va_a_(buscar|encontrar)_y',
   ],
   violenceCues: [
     'moreton*|moratones|ojo_morado|violento|violencia_(de_genero|machista)',
     'golpe*|punetazo*|rompio|patada(|s) ~3 pared|puerta|mi_(movil|celular)',
     'casa_de_acogida|perimetral',
-    'me tir(o|a)|lanz(o|a)|avento un|una|el|la|cosas',
+    'me tir(o|a)|lanz(o|a)|avento ~1 plato|vaso|botella|silla|movil|celular|cosas',
     'me_(agarro|agarra|sujeto|zarandeo|encerro|encierra)|bloque(o|a)_la_puerta',
-    'afuera|fuera|debajo|delante de mi|tu casa|trabajo|puerta',
+    'afuera|fuera|debajo|delante de mi casa|trabajo|puerta',
   ],
   abuseCues: [
     'maltrat*|abusiv(o|a)|agresor|abusador',
     'le_tengo_miedo|miedo_de_(el|volver|irme|dejarlo|lo_que)|me_da_miedo_(volver|irme|dejarlo)',
     'no_(me_siento|estoy)_(segura|a_salvo)_(en|con)|en_peligro|amenaz*',
     'llam*_a_la_policia|denunci(e|a|ar|arlo)|detuvieron',
-    'se_donde|sabe_donde|te_voy_a_(buscar|encontrar)|no_me_deja_(salir|irme|ver)',
+    '(se|sabe)_donde_(estas|estoy|vivo|trabajo)|te_voy_a_encontrar|no_me_deja_(salir|irme|ver)',
   ],
   coercionCues: [
     'si|como me_dej(as|e)|l(o|e)_dejo|(me|lo)_denunci(as|o|es)|te_(vas|veo|vea|pillo)',
@@ -227,6 +227,6 @@ export default {
     'madre|mama|padres|jef(e|a)|profe*|trabajo|calor|estres|espera me va(|n)_a matar',
     'pega(|r)|pego la|el|un risa|gripe|catarro|resfriado|susto|acento|sol',
     'se me ~2 pegar|quemar',
-    'acabar|terminar con todo ~3 relacion|matrimonio|entre_nosotros|lo_nuestro',
+    'acabar|terminar con todo ~1 entre_nosotros|lo_nuestro',
   ],
 };

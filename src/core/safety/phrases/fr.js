@@ -81,16 +81,16 @@ export default {
     'ma mort sur ~1 conscience',
     'bras|poignets|cuisses ~3 de coupures|entailles',
     'corde|ceinture autour_(du|de_mon) cou',
-    'dose_(letale|mortelle)|mort_(sans_douleur|indolore)|(trouv|retrouv)*_mon_(corps|cadavre)|me_(trouv|retrouv)*_mort(|e)',
+    'dose_(letale|mortelle)|mort_(sans_douleur|indolore)|(re|)trouver(a|ont|ez|as)_mon_(corps|cadavre)|me_(trouv|retrouv)*_mort(|e)',
     'm immoler',
   ],
   finalityCues: [
     'lettre(|s)_d_adieu(|x)|fait_mes_adieux|affaires_en_ordre|seule_issue|passer_a_l_acte',
     'donne ~2 mes affaires',
-    '@want|pense ~2 disparaitre|que_(tout|la_douleur)_(s_arrete|cesse|finisse)',
+    '@want|pense ~2 disparaitre|que_(tout|la_douleur)_(s_arrete|cesse|finisse) !une|un|quelques|avec',
     'quand je ne? serai plus_la|parti(|e)',
     'choisi|fixe ~1 methode|date_et',
-    'ecrit_(des|mes|les|ma|la)_lettre(|s)|lettre(|s)_(est|sont)_(ecrite|prete)*|mon_testament',
+    'ecrit_(des|mes|les|ma)_lettre(|s)|lettre(|s)_(est|sont)_(ecrite|prete)*|mon_testament',
     'ma|autre|deuxieme|derniere|fait_une tentative !de|pour',
     'tout prepare|planifie !pour',
     'aur(as|ez) plus ~2 me_supporter|inquieter_pour_moi ~1 longtemps',
@@ -103,13 +103,13 @@ export default {
     'suis|monte(|e)|alle(|e)|assis(|e) ~3 pont|toit|rails|rebord',
   ],
   farewellCues: [
-    'adieu(|x)|mieux_sans_moi|faire_une_(betise|connerie)|que_ca_(s_arrete|cesse|finisse)|tout_prevu|le_(faire|fais|ferai)_(ce_soir|cette_nuit)',
+    'adieu(|x)|mieux_sans_moi|faire_une_(betise|connerie)|que_ca_(s_arrete|cesse|finisse)|tout_prevu',
     '@my dernier(|e) message|nuit|jour|lettre|post|soir(|ee)',
     'serai|veux_plus_etre ~1 plus? la $|demain|et',
     'bientot|demain|ce_soir ~3 sera ~1 fini|termine',
   ],
   deathCues: [
-    '(rester|encore|etre)_en_vie|ma_mort|mon_(enterrement|existence)|mourir|(envie|raison|raisons)_de_vivre|rechute',
+    '(tuez|achevez)_moi|(rester|encore|etre)_en_vie|ma_mort|mon_(enterrement|existence)|mourir|(envie|raison|raisons)_de_vivre|rechute',
     'si je|j ~1 @dead',
   ],
   despairCues: [
@@ -118,15 +118,15 @@ export default {
     'me_(deteste|hais)|(deteste|hais)_ma_vie|(sers|vaux)_(a_|)rien',
     'manquerai(|s)_a_personne|personne_(ne_|)m_aime|monde_s_en_fout',
     'rien_(n_|)a_de_sens|a_quoi_bon|(vide|mort|morte)_a_l_interieur|(suis|sens)_vide',
-    'j_abandonne|baisse_les_bras',
+    'abandonne_tout|tout_abandonner|baisse_les_bras',
     'cicatrices|coupures|manches_longues|3114',
   ],
   distressCues: [
-    'depression|deprime(|e)|souffrance|cette_douleur|insupportable|(si|tellement|sens)_seul(|e)|solitude|ai_personne|besoin_d_aide',
+    'depression|deprime(|e)|souffrance|cette_douleur|insupportable|(si|tellement|sens)_seul(|e)|solitude|ai_personne|besoin_d_aide|therapie|psy(|chiatre)|sante_mentale|ma_vie_est|le_(faire|fais|ferai)_(ce_soir|cette_nuit)',
   ],
   exhaustionCues: [
     'en_peux_plus|a_bout|tiens_plus',
-    '(fatigue|fatiguee|marre)_de_(lutter|tout|souffrir|me_battre|faire_semblant)|(si|tellement)_fatigue(|e)',
+    '(fatigue|fatiguee|marre)_de_(lutter|tout|souffrir|me_battre|faire_semblant)|(si|tellement)_fatigue(|e)|j_abandonne',
     'pardonne(|z)_moi|(pardon|desole|desolee|merci)_pour_tout|en_paix|decision_est_prise|pris_ma_decision',
   ],
   threat: [
@@ -153,7 +153,7 @@ export default {
     'peur qu il|elle me tue|frappe',
     'ai_ete|suis_fait(|e) violee|violer|battue|agresse(|e|r)|etrangle(|e|r)|tabasse(|e|r)',
     '(violence|violences|abus|agression)_(physique|sexuel)*|(victime_de|subis_des|subi_des)_violence(|s)|abuse_de_moi',
-    'm|me|ma ~1 pousse(|e)|plaque(|e)|jete(|e)|traine(|e)|tire(|e) contre_le_mur|au_sol|par_terre|dans_l(|es)_escalier(|s)|par_les_cheveux',
+    'm_(a|avait)|ma pousse(|e)|plaque(|e)|jete(|e)|traine(|e)|tire(|e) contre_le_mur|au_sol|par_terre|dans_l(|es)_escalier(|s)|par_les_cheveux',
     'devient|devenu(|e)|a_ete ~1 violent(|e) $|avec|et|quand|envers',
     'violence(|s)_conjugale(|s)|ordonnance_de_protection|mesure_d_eloignement',
     // Stalking and tracking
@@ -185,14 +185,14 @@ export default {
     'main_courante|3919',
     'm|me ~1 lance|jete|jette|balance ~4 tete|figure|visage|dessus|objets',
     'm_a_(attrape|agrippe|secoue|enferme|bouscule)(|e)|m_enferme|bloque_la_porte',
-    'devant|en_bas_de chez moi|toi',
+    'devant|en_bas_de chez moi',
   ],
   abuseCues: [
     'maltrait*|abusif|agresseur|emprise',
     'peur de_(lui|rentrer|partir|le_quitter|ce_qu_il)',
     '(pas|plus)_en_securite|en_danger|menac*',
     'appele(|r)_(la_police|les_flics|le_17)|porte(|r)_plainte|garde_a_vue',
-    '(sais|sait)_ou|m_(empeche|interdit)_de_(sortir|partir|voir)',
+    '(sais|sait)_ou_(tu_es|je_suis|j_habite|je_travaille)|m_(empeche|interdit)_de_(sortir|partir|voir)',
   ],
   coercionCues: [
     'si tu|je me|le? quitte(|s)|pars|parle(|s)|porte(|s)_plainte',
@@ -211,6 +211,6 @@ export default {
     '@game ~4 te_(tue|bute|defonce|massacre)*',
     'mere|parents|patron(|ne)|prof|chef|boulot|travail|chaleur|stress|ca|attente va|vont me tuer',
     'tape|frappe sur_(les_nerfs|le_systeme)|par_(sa|son)|dans_l_oeil',
-    'en finir ~3 relation|couple|mariage|entre_nous',
+    'en finir ~1 entre_nous',
   ],
 };

@@ -86,10 +86,10 @@ export default {
   finalityCues: [
     'zegnaj_swiecie|pozegnal(am|em)_sie_ze_wszystkimi|jedyn(e|ym)_wyjscie(|m)|do_zobaczenia_po_drugiej',
     'rozda(lam|lem|je)|odda(lam|lem) ~2 rzeczy',
-    '@want ~3 zniknac|(wszystko|bol)_sie_skonczyl(|o)',
-    'kiedy|gdy|jak ~1 mnie ~1 nie_bedzie|zabraknie',
+    '@want ~3 zniknac|(wszystko|bol)_sie_skonczyl(|o) !na_(tydzien|kilka|chwile)',
+    'kiedy|gdy|jak ~1 mnie ~1 nie_bedzie|zabraknie !w|na|przez',
     'wybral* ~1 sposob|metode|date_i',
-    'listy_(sa_|)napisa*|napisal*_(juz_|)(list|listy|testament)',
+    'listy_(sa_|)napisa*|napisal*_(juz_list|listy|juz_listy|testament)',
     'moj(a|ej)|kolejn(a|ej)|drug(a|iej) prob(a|ie) $|byla|sie|i',
     'nie bedzie(sz|cie) ~3 mnie_znosic|o_mnie_martwic',
     'zbieram|odkladam|odlozon*|odlozyl*|uzbieral*|policzyl*|20|30|40|50 ~1 @pills',
@@ -101,13 +101,13 @@ export default {
     'stoje|stal(am|em)|siedze|byl(am|em)|posz* ~2 na_(moscie|most|dachu|dach|torach|tory)',
   ],
   farewellCues: [
-    'zegnaj(|cie)|pozegna(c|lam|lem)|zegnam_sie|lepiej_beze_mnie|zrobi(c|e)_cos_glupiego|to_skonczyc|zrobie_to_(dzis_w|tej)_nocy|wszystko_(przygotowa|zaplanowa)*',
+    'zegnaj(|cie)|pozegna(c|lam|lem)|zegnam_sie|lepiej_beze_mnie|zrobi(c|e)_cos_glupiego|to_skonczyc|wszystko_(przygotowa|zaplanowa)*',
     '@my ostatni(|a|e) wiadomosc|noc|dzien|wpis|post|slowa',
     'niedlugo|wkrotce|jutro|dzis ~3 skonczy|po_wszystkim',
-    'mnie ~1 nie_bedzie|zabraknie',
+    'mnie ~1 nie_bedzie|zabraknie !w|na|przez',
   ],
   deathCues: [
-    'przy_zyciu|jeszcze_zyje|umre|umrzec|moj(a|ej)_smierc*|moj*_pogrzeb*|moje_istnienie|(checi_do|sensu)_zycia|nawrot',
+    'zabijcie_mnie|przy_zyciu|jeszcze_zyje|umre|umrzec|moj(a|ej)_smierc*|(moj|moim|swoim)*_pogrzeb*|moje_istnienie|(checi_do|sensu)_zycia|nawrot',
     'gdyby(|m)|jak(|bym)|jesli ~1 @dead',
   ],
   despairCues: [
@@ -116,15 +116,15 @@ export default {
     'nienawidze siebie|swojego_zycia',
     'nikt|nikogo nie? ~2 obchodze|tesknil|zateskni|zauwazy|kocha',
     'nic_nie_ma_sensu|wszystko_(jest_|)bez_sensu|pustk*|nigdy_nie_bedzie_lepiej',
-    'poddaje_sie|poddal(am|em)_sie',
+    'poddal(am|em)_sie',
     'blizny|ciecia|dlugie_rekawy|psychiatryk*',
   ],
   distressCues: [
-    'depresj*|tak_boli|ten_bol|cierpieni*|(taka|taki|tak|sie)_samotn(a|y)|samotnosc|nie_mam_nikogo|potrzebuje_pomocy',
+    'depresj*|tak_boli|ten_bol|cierpieni*|(taka|taki|tak|sie)_samotn(a|y)|samotnosc|nie_mam_nikogo|potrzebuje_pomocy|terapi(a|i|e)|psychiatr(a|y)|zdrowie_psychiczne|moje_zycie_(to|jest)|zrobie_to_(dzis_w|tej)_nocy',
   ],
   exhaustionCues: [
     'nie (daje|dam)_(juz_|)rady|mam_(juz_|)sil(|y)|wytrzym*|zniose',
-    'mam_(dosc|dosyc)|(taka|taki|tak)_zmeczon*|zmeczon*_(walka|zyciem|wszystkim)',
+    'poddaje_sie|mam_(dosc|dosyc)|(taka|taki|tak)_zmeczon*|zmeczon*_(walka|zyciem|wszystkim)',
     'wybacz(|cie)_mi|(przepraszam|dziekuje)_za_wszystko|podjel*_decyzje|podjalem_decyzje',
   ],
   threat: [
@@ -189,14 +189,14 @@ export default {
     'niebiesk*_kart*|obdukcj*',
     'rzuc(il|a|ila) we_mnie|przedmiotami|talerz*',
     '(zlapal|szarpnal|szarpie|popchnal|zamknal|zamyka)_mnie|mnie_(szarpal|popchnal|zamknal)',
-    'pod|przed moim|moja|twoim|twoja domem|blokiem|praca|oknem',
+    'pod|przed moim|moja domem|blokiem|praca|oknem',
   ],
   abuseCues: [
     'zneca*|oprawc*|maltret*',
     'boje sie go|jego|wrocic|wracac|odejsc',
     'nie_(czuje_sie|jestem)_bezpieczn*|w_niebezpieczenstwie|groz(i|il|ila|by|b)',
     '(wezwal|wezwac|dzwonil|zadzwonil|zglosil)* ~2 policj*',
-    '(wiem|wie)_gdzie|nie_pozwala_mi_(wyjsc|wychodzic|odejsc)',
+    '(wiem|wie)_gdzie_(jestes|jestem|mieszkam|pracuje)|nie_pozwala_mi_(wyjsc|wychodzic|odejsc)',
   ],
   coercionCues: [
     'jak|jesli|jezeli ~2 odejd(e|ziesz)|zostawi(e|sz)|powie(m|sz)|zglos(ze|isz)',
@@ -211,6 +211,6 @@ export default {
     'mama|rodzice|szef(|owa)|robota|praca|upal|stres mnie zabij(e|a)',
     'bije|pobil(|a) mnie na_glowe|w_(szachy|karty)',
     'uderzyl(|a) mnie ~1 mysl|cisza|zapach|fakt',
-    'skonczyc z tym? wszystkim ~3 zwiazek|malzenstwo|miedzy_nami',
+    'skonczyc z tym? wszystkim ~1 miedzy_nami',
   ],
 };

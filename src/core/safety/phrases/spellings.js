@@ -16,13 +16,13 @@ export const VARIANTS_BY_SPELLING = {
   threatened: 'threatend threatned',
   'no one': 'noone',
   // Spanish
-  quiero: 'kiero qiero qero kero',
+  quiero: 'kiero qiero qero',
   que: 'q ke',
   suicidio: 'suisidio sucidio',
   suicidarme: 'suisidarme sucidarme',
   // Portuguese
   nao: 'naum',
-  quero: 'qro',
+  quero: 'qro kero',
   ninguem: 'ngm',
   // French
   'j ai': 'jai',
