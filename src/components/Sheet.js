@@ -1,22 +1,20 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetBackdrop, BottomSheetModal } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
-import { memo, useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IsInSheetContext } from '../ui/Field';
-import { IconButton } from '../ui/IconButton';
-import { Column, FILL, Inline } from '../ui/Stack';
-import { Text } from '../ui/Text';
 import { createThemedStyles } from '../ui/theme';
-import { CONTENT_COLUMN, GUTTER, RADII, SPACING } from '../ui/tokens';
+import { RADII, SPACING } from '../ui/tokens';
+import { SheetContent } from './SheetContent';
 import { useRegisterOpenSheet } from './SheetHost';
+
+const CLOSED_INDEX = -1;
 
 const renderBackdrop = (props) => (
   <BottomSheetBackdrop
     {...props}
     appearsOnIndex={0}
-    disappearsOnIndex={-1}
+    disappearsOnIndex={CLOSED_INDEX}
     opacity={0.6}
     accessible={false}
     accessibilityRole="none"
@@ -32,64 +30,63 @@ function SheetHandle() {
   return <View style={useStyles().handle} />;
 }
 
-// While the sheet slides away it keeps its last content, so its owner can clear its state at once.
-const SheetContent = memo(
-  function SheetContent({ title, onClose, children }) {
-    const { t } = useTranslation();
-    const styles = useStyles();
-    const insets = useSafeAreaInsets();
-    return (
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <Column
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
-        >
-          <Inline>
-            <Text role="heading" variant="title" style={[FILL, styles.title]}>
-              {title}
-            </Text>
-            <IconButton icon="close" label={t('common.close')} color="textSecondary" onPress={onClose} />
-          </Inline>
-          <IsInSheetContext value>{children}</IsInSheetContext>
-        </Column>
-      </BottomSheetScrollView>
-    );
-  },
-  (_previousProps, nextProps) => !nextProps.isOpen,
-);
-
+/**
+ * One presentation, from opening to dismissal. The library's callbacks only set state here, because it
+ * calls the callbacks of earlier renders, also after this component has unmounted.
+ */
 function PresentedSheet({ isOpen, title, onClose, onDismissed, children }) {
   const modalRef = useRef(null);
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
-  const close = useEffectEvent(() => onClose());
+  const [hasOpened, setHasOpened] = useState(false);
+  const [isDismissing, setIsDismissing] = useState(false);
+  const [isDismissed, setIsDismissed] = useState(false);
+  const requestClose = useEffectEvent(() => isOpen && onClose());
+  const reportDismissal = useEffectEvent(() => onDismissed());
   useRegisterOpenSheet(isOpen);
 
   useEffect(() => {
     Keyboard.dismiss();
-    if (!isOpen) {
-      modalRef.current.dismiss();
-      return undefined;
-    }
+    if (!isOpen) return undefined;
     modalRef.current.present();
     const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
+      requestClose();
       return true;
     });
-    const unsubscribeBlur = navigation?.addListener('blur', () => close());
+    const unsubscribeBlur = navigation?.addListener('blur', () => requestClose());
     return () => {
       backSubscription.remove();
       unsubscribeBlur?.();
     };
   }, [isOpen, navigation]);
 
+  // The library ignores `dismiss` before its first layout, so the call is repeated when it has opened.
+  useEffect(() => {
+    if (!isOpen) modalRef.current.dismiss();
+  }, [isOpen, hasOpened]);
+
+  useEffect(() => {
+    if (isDismissing) requestClose();
+  }, [isDismissing]);
+
+  useEffect(() => {
+    if (isDismissed) reportDismissal();
+  }, [isDismissed]);
+
+  function handleDismiss() {
+    setIsDismissing(true);
+    setIsDismissed(true);
+  }
+
+  // The default `android_keyboardInputMode` is right: an edge-to-edge window does not resize.
   return (
     <BottomSheetModal
       ref={modalRef}
-      onDismiss={onDismissed}
+      onAnimate={(_fromIndex, toIndex) => toIndex === CLOSED_INDEX && setIsDismissing(true)}
+      onChange={(index) => index !== CLOSED_INDEX && setHasOpened(true)}
+      onDismiss={handleDismiss}
+      style={isOpen ? undefined : styles.closing}
       stackBehavior="push"
       topInset={insets.top + SPACING.sm}
       keyboardBlurBehavior="restore"
@@ -108,21 +105,20 @@ function PresentedSheet({ isOpen, title, onClose, onDismissed, children }) {
 }
 
 /**
- * A bottom sheet for consent, confirmation and editing. `onClose` runs when the user dismisses it.
- * Its children mount on opening, in a portal that has the core and the theme but not the screen's own
- * contexts. Keep the state of its text fields in a child component, or the cursor jumps.
+ * A bottom sheet for consent, confirmation and editing. `onClose` runs once, as soon as the user dismisses
+ * it; if `isOpen` stays true, the sheet returns. Its children mount on every opening, in a portal that has
+ * the core and the theme but not the screen's own contexts. Keep the state of its text fields in a child
+ * component, or the cursor jumps.
  */
-export function Sheet({ isOpen, onClose, ...props }) {
-  const [isMounted, setIsMounted] = useState(false);
-  if (isOpen && !isMounted) setIsMounted(true);
-  if (!isMounted) return null;
+export function Sheet({ isOpen, ...props }) {
+  // `status` is `open`, `closing` or `closed`. A new `key` replaces a sheet that is still sliding away.
+  const [{ key, status }, setPresentation] = useState({ key: 0, status: 'closed' });
+  if (isOpen && status !== 'open') setPresentation({ key: key + 1, status: 'open' });
+  if (!isOpen && status === 'open') setPresentation({ key, status: 'closing' });
+  if (status === 'closed') return null;
 
-  function handleDismissed() {
-    setIsMounted(false);
-    if (isOpen) onClose();
-  }
-
-  return <PresentedSheet isOpen={isOpen} onClose={onClose} onDismissed={handleDismissed} {...props} />;
+  const handleDismissed = () => setPresentation({ key, status: 'closed' });
+  return <PresentedSheet key={key} isOpen={isOpen} onDismissed={handleDismissed} {...props} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
@@ -139,6 +135,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.divider,
   },
-  content: { ...CONTENT_COLUMN, paddingHorizontal: GUTTER },
-  title: { paddingLeft: SPACING.sm },
+  // A second tap would run the handlers of the retained content again.
+  closing: { pointerEvents: 'none' },
 }));
