@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { enableScreens } from 'react-native-screens';
 import { createBrowserServices } from './browser/createBrowserServices';
 import { loadCanvasKit } from './browser/loadCanvasKit';
+import { polyfillTextInputState } from './browser/polyfillTextInputState';
 import { seedStorage } from './browser/seedStorage';
 import { getAiStubUrl, getServiceConfig } from './environment';
 import { createBrowserControls } from './panel/createBrowserControls';
@@ -23,6 +24,7 @@ export async function startApp() {
 
   // Detaches inactive screens, as on a phone. In a browser they otherwise stay focusable.
   enableScreens();
+  polyfillTextInputState();
   // Skia reads globalThis.CanvasKit when its module is evaluated.
   const { App } = require('../src/App');
   const app = <App services={services} />;

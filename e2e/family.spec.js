@@ -32,8 +32,6 @@ test('acceptance check 9: history shows two snapshots of five figures in three g
   app,
   page,
 }) => {
-  // BottomSheetTextInput calls this on blur, and react-native-web does not implement it.
-  app.allowConsoleMessage(/currentlyFocusedInput is not a function/);
   const family = new FamilyPage(app);
   await family.open();
   await app.getButton('family.intro.start').click();
