@@ -54,6 +54,7 @@ export function ListScreen({
           onEndReached={source?.loadMore}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
           contentContainerStyle={{ paddingTop, paddingBottom, paddingHorizontal }}
           ListHeaderComponent={
             header ? <Column style={{ paddingBottom: SPACING.md }}>{header}</Column> : null

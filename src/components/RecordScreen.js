@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCore } from '../core/CoreContext';
@@ -7,6 +6,7 @@ import { useToast } from '../ui/Toast';
 import { ConfirmSheet } from './ConfirmSheet';
 import { RecordStateScreen } from './LoadStates';
 import { Screen } from './Screen';
+import { useGoBack } from './useGoBack';
 import { useStorageAction } from './useStorageAction';
 
 /**
@@ -27,7 +27,7 @@ export function RecordScreen({
 }) {
   const { t } = useTranslation();
   const { records } = useCore();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const runStorageAction = useStorageAction();
   const showToast = useToast();
   const { record: storedRecord, status, retry } = useRecord(collection, id);
@@ -41,7 +41,7 @@ export function RecordScreen({
     setDeletedRecord(record);
     if (!(await runStorageAction(() => records.remove(collection, id)))) return;
     showToast({ message: t('common.deleted') });
-    if (navigation.isFocused()) navigation.goBack();
+    goBack();
   }
 
   const deleteAction = { icon: 'delete', label: t('common.delete'), onPress: () => setIsConfirming(true) };

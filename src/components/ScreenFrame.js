@@ -9,6 +9,7 @@ import { Background, BottomFade, TopFade } from '../ui/Background';
 import { Header } from '../ui/Header';
 import { Column } from '../ui/Stack';
 import { CONTENT_COLUMN, GUTTER, HEADER_PILL_SIZE, SPACING, TAB_BAR_HEIGHT } from '../ui/tokens';
+import { useGoBack } from './useGoBack';
 
 const HEADER_TOP_PADDING = SPACING.sm;
 const HEADER_BOTTOM_PADDING = SPACING.lg;
@@ -38,6 +39,7 @@ export function ScreenFrame({
 }) {
   const { t } = useTranslation();
   const navigation = useContext(NavigationContext);
+  const goBack = useGoBack();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const insets = useSafeAreaInsets();
   const bottomMargin = useBottomMargin();
@@ -48,7 +50,7 @@ export function ScreenFrame({
     leading !== 'none' && {
       icon: leading,
       label: t(`common.${leading}`),
-      onPress: onLeadingPress ?? (() => navigation.goBack()),
+      onPress: onLeadingPress ?? goBack,
     };
   const voiceAction = isTab && {
     icon: 'microphone',

@@ -18,6 +18,8 @@ export function useRequirePremium() {
   return useCallback(
     async (reason) => {
       if (subscription.isPremium()) return true;
+      // The second call of a double tap finds the paywall open, and must not continue the action too.
+      if (!navigation.isFocused()) return false;
       await new Promise((resolve) => {
         const unsubscribe = navigation.addListener('focus', () => {
           unsubscribe();

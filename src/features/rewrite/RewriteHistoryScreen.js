@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ListScreen } from '../../components/ListScreen';
+import { useGoBack } from '../../components/useGoBack';
 import { getBand } from '../../core/ai/toxicity';
 import { useFormatters } from '../../core/i18n/useFormatters';
 import { useSummaries } from '../../core/records/useSummaries';
@@ -9,6 +10,7 @@ import { Tile } from '../../ui/Tile';
 
 export function RewriteHistoryScreen({ navigation }) {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const { formatDay } = useFormatters();
   const source = useSummaries('rewrites');
 
@@ -40,7 +42,7 @@ export function RewriteHistoryScreen({ navigation }) {
         <EmptyState
           icon="edit"
           title={t('rewrite.history.empty')}
-          action={{ label: t('rewrite.history.start'), onPress: () => navigation.goBack() }}
+          action={{ label: t('rewrite.history.start'), onPress: goBack }}
         />
       }
     />

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListScreen } from '../../../components/ListScreen';
 import { TextField } from '../../../components/TextField';
+import { useGoBack } from '../../../components/useGoBack';
 import { useSummaries } from '../../../core/records/useSummaries';
 import { EmptyState } from '../../../ui/EmptyState';
 import { ReportRow } from './ReportRow';
@@ -11,8 +12,9 @@ const QUERY_MAX_LENGTH = 100;
 
 const renderReportRow = (summary) => <ReportRow summary={summary} />;
 
-export function ReportListScreen({ navigation }) {
+export function ReportListScreen() {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const [query, setQuery] = useState('');
   const source = useSummaries('reports');
   const search = useReportSearch(query, source.summaries);
@@ -38,7 +40,7 @@ export function ReportListScreen({ navigation }) {
     <EmptyState
       icon="analyse"
       title={t('analysis.list.empty')}
-      action={{ label: t('analysis.list.start'), onPress: () => navigation.goBack() }}
+      action={{ label: t('analysis.list.start'), onPress: goBack }}
     />
   );
 
