@@ -33,6 +33,8 @@ async function eraseOutsideStorage({ secureStorage, notifications, fileCache }) 
 export async function eraseDevice(services) {
   const { storage } = services;
   await markDeletionStarted(storage);
+  // Without the marker, a launch on cleared storage would forget the secrets. A failure is retried below.
+  await Promise.allSettled([queueCloudDeletion(services.secureStorage)]);
   // The records go first: they must not outlive the lock that protects them.
   const keys = await storage.getAllKeys();
   await storage.multiRemove(keys.filter((key) => key !== BILLING_STORAGE_KEY && key !== DELETION_MARKER_KEY));

@@ -64,7 +64,8 @@ export function replaceGroup(credentials, group) {
 /** For "Delete all data": keeps nothing but every known secret, as a pending deletion. Idempotent. */
 export async function queueCloudDeletion(secureStorage) {
   const credentials = await readCredentials(secureStorage);
-  await writeCredentials(secureStorage, markForDeletion(credentials, listSecrets(credentials)));
+  const secrets = listSecrets(credentials);
+  if (secrets.length > 0) await writeCredentials(secureStorage, markForDeletion(credentials, secrets));
 }
 
 /** For a first launch: keeps only the pending deletions. Other cloud copies remain restorable by code. */

@@ -146,6 +146,27 @@ test('"Delete all data" offline keeps only the secrets, and leaves nothing once 
   expect([server.groups.size, secureStorage.entries.size]).toEqual([0, 0]);
 });
 
+test('"Delete all data" on a full disk deletes the cloud copy, even if killed once storage is cleared', async () => {
+  const { core, services } = await loadFirstDevice({ records: RECORDS });
+  await core.close();
+  await expect(
+    eraseDevice({
+      ...services,
+      storage: {
+        ...services.storage,
+        setItem: () => Promise.reject(new Error('Disk full')),
+        async multiRemove(keys) {
+          await services.storage.multiRemove(keys);
+          throw new Error('The process was killed');
+        },
+      },
+    }),
+  ).rejects.toThrow('The process was killed');
+
+  await (await loadDevice({ services })).runSync();
+  expect(server.groups.size).toBe(0);
+});
+
 test('a reinstall forgets the code and keeps the cloud copy', async () => {
   const first = await loadFirstDevice({ records: RECORDS });
   first.services.storage.entries.clear();
