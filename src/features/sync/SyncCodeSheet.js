@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Sheet } from '../../components/Sheet';
-import { useInterruption } from '../../components/useInterruption';
 import { useServices } from '../../core/CoreContext';
 import { splitSyncCode } from '../../core/sync/syncCode';
 import { Banner } from '../../ui/Banner';
@@ -32,13 +31,11 @@ function SyncCodeCard({ blocks }) {
   );
 }
 
-/** Shows `code` until it is dismissed or the user leaves the app, so each viewing needs authentication. */
 export function SyncCodeSheet({ code, onClose }) {
   const { t } = useTranslation();
   const { clipboard } = useServices();
   const showToast = useToast();
   const blocks = code ? splitSyncCode(code) : [];
-  useInterruption(onClose);
 
   const copyCode = () =>
     clipboard.copyText(blocks.join('-')).then(

@@ -19,6 +19,7 @@ import { SyncIntroduction } from './SyncIntroduction';
 import { SyncStatusCard } from './SyncStatusCard';
 import { useDeviceAuthentication } from './useDeviceAuthentication';
 import { useSyncCommand } from './useSyncCommand';
+import { useVisibleCode } from './useVisibleCode';
 
 function LoadedSyncScreen({ navigation }) {
   const { t } = useTranslation();
@@ -28,13 +29,13 @@ function LoadedSyncScreen({ navigation }) {
   const requirePremium = useRequirePremium();
   const { authenticateUser, noPasscodeSheet } = useDeviceAuthentication();
   const { runCommand, isBusy } = useSyncCommand();
-  const [visibleCode, setVisibleCode] = useState(null);
+  const { visibleCode, showCode, hideCode } = useVisibleCode();
   const [confirmationName, setConfirmationName] = useState(null);
 
   /** Shows the code that `command` resolves with, if any. */
   const runAuthenticated = (command) =>
     runCommand(async () => {
-      if (await authenticateUser()) setVisibleCode(await command());
+      if (await authenticateUser()) await showCode(command);
     });
 
   async function runPremiumCommand(command) {
@@ -74,7 +75,7 @@ function LoadedSyncScreen({ navigation }) {
         onResetCode={() => runPremiumCommand(sync.resetCode)}
         onClose={() => setConfirmationName(null)}
       />
-      <SyncCodeSheet code={visibleCode} onClose={() => setVisibleCode(null)} />
+      <SyncCodeSheet code={visibleCode} onClose={hideCode} />
       {noPasscodeSheet}
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useExclusiveAction } from '../../components/useExclusiveAction';
 import { getErrorCode } from '../../core/sync/SyncError';
 import { useToast } from '../../ui/Toast';
 import { getErrorKey } from './errorMessages';
@@ -12,25 +12,16 @@ import { getErrorKey } from './errorMessages';
 export function useSyncCommand(onFailure) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const isBusyRef = useRef(false);
-  const { mutate, isPending } = useMutation({
-    mutationFn: (task) => task(),
-    onError(error) {
-      if (error.code === 'cancelled') return;
-      const message = t(getErrorKey(getErrorCode(error)));
-      if (onFailure) onFailure(message);
-      else showToast({ icon: 'alert', message });
-    },
-    onSettled() {
-      isBusyRef.current = false;
-    },
-  });
+  const runExclusively = useExclusiveAction();
+  const { mutateAsync, isPending } = useMutation({ mutationFn: (task) => task() });
 
-  function runCommand(task) {
-    if (isBusyRef.current) return;
-    isBusyRef.current = true;
-    mutate(task);
+  function reportFailure(error) {
+    if (error.code === 'cancelled') return;
+    const message = t(getErrorKey(getErrorCode(error)));
+    if (onFailure) onFailure(message);
+    else showToast({ icon: 'alert', message });
   }
 
+  const runCommand = (task) => runExclusively(() => mutateAsync(task).catch(reportFailure));
   return { runCommand, isBusy: isPending };
 }

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createSyncCode } from '../../../src/core/sync/syncCode';
 import { createRewrite, loadFirstDevice } from '../../core/sync/support/loadDevice';
 import { stubSyncServer } from '../../core/sync/support/stubSyncServer';
+import { createDeferred } from '../../support/createDeferred';
 import { enterText, openTab, pressControl, renderApp, t } from '../../support/renderApp';
 
 let server;
@@ -119,6 +120,21 @@ test('a reset authenticates, shows a new code and deletes the old group', async 
   expect(services.authentication.prompts).toHaveLength(1);
   expect(readGroup(services).code).not.toBe(code);
   expect(server.deletedSecrets).toEqual(new Set([secret]));
+});
+
+test('a reset does not show the new code when the user has left the app meanwhile', async () => {
+  const { services, code } = await openSyncedScreen();
+  const pullResponse = createDeferred();
+  server.requests.length = 0;
+  server.interceptRequest = () => pullResponse.promise;
+  await pressRow('sync.reset.title');
+  await pressControl(t('sync.reset.confirm'));
+  await waitFor(() => expect(server.requests).not.toEqual([]));
+  await act(async () => services.appState.setState('background'));
+  await act(async () => pullResponse.resolve());
+  await waitFor(() => expect(server.deletedSecrets.size).toBe(1));
+  expect(readGroup(services).code).not.toBe(code);
+  expect(screen.queryByTestId('syncCode', { includeHiddenElements: true })).toBeNull();
 });
 
 test.each([
