@@ -151,7 +151,6 @@ export function createRecordRepository({ storage, getNowMs = () => Date.now() })
     /** The operations that sync needs. These see tombstones. */
     replication: {
       readStored,
-      listQueuedIds: (collection) => enqueue(() => listStoredIds(storage, getUploadKey, collection)),
 
       /** Returns `{collection, id}` for the whole upload queue, from one scan of the keys. */
       listUploads: () =>

@@ -66,7 +66,7 @@ test('after a kill at any write, the summaries match the records', () =>
 test('after a kill at any write, every stored record is queued for upload', () =>
   assertAfterAnyKill(async ({ repository }) => {
     const { records } = await repository.replication.readStored('rewrites', IDS);
-    expect(await repository.replication.listQueuedIds('rewrites')).toEqual(
-      expect.arrayContaining(records.map(({ id }) => id)),
+    expect(await repository.replication.listUploads()).toEqual(
+      expect.arrayContaining(records.map(({ id }) => ({ collection: 'rewrites', id }))),
     );
   }));
