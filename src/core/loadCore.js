@@ -76,7 +76,7 @@ export async function loadCore(deviceServices) {
     records,
     queryClient,
     ai: createAiClient({ api, settings, subscription }),
-    speech: createSpeech({ services, settings, closeSignal }),
+    speech: createSpeech({ services, settings, lock, closeSignal }),
     reminders: createReminders({ services, records, settings, i18n, closeSignal }),
     sync: createSync({ services, api, records, settings, subscription, queryClient, closeSignal }),
 

@@ -41,7 +41,6 @@ export function useRecognition(listeners) {
 
   function start() {
     recognitionRef.current = speech.startRecognition({
-      runWithSystemUi: lock.runWithSystemUi,
       onListen() {
         setStatus('listening');
         services.haptics.play('light');
@@ -65,9 +64,7 @@ export function useRecognition(listeners) {
 
   async function downloadModel() {
     setNotice('downloading');
-    const result = await lock
-      .runWithSystemUi(speech.downloadModel, { resolvesAtLaunch: true })
-      .catch(() => 'cancelled');
+    const result = await speech.downloadModel().catch(() => 'cancelled');
     setNotice((current) => (current === 'downloading' ? NOTICES_BY_DOWNLOAD_RESULT[result] : current));
   }
 

@@ -17,7 +17,8 @@ function waitForForeground(appState) {
  */
 export function createRecognition(
   { speechRecognition, appState, keepAwake },
-  { language, runWithSystemUi, onListen, onTranscript, onVolume, onEnd },
+  lock,
+  { language, onListen, onTranscript, onVolume, onEnd },
 ) {
   let phase = 'checking';
   let session = null;
@@ -48,7 +49,7 @@ export function createRecognition(
     if (availability !== 'available') return end(availability);
 
     phase = 'awaitingPermission';
-    const permission = await runWithSystemUi(() => speechRecognition.requestPermission());
+    const permission = await lock.runWithSystemUi(() => speechRecognition.requestPermission());
     if (permission !== 'granted') return end('denied');
     if (appState.getState() === 'background') await waitForForeground(appState);
     if (phase !== 'ended') listen();

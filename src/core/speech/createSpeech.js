@@ -1,7 +1,7 @@
 import { createRecognition } from './createRecognition';
 
 /** Owns the microphone and the speaker, in the app's language. At most one of them is in use. */
-export function createSpeech({ services, settings, closeSignal }) {
+export function createSpeech({ services, settings, lock, closeSignal }) {
   const { speechRecognition, speechSynthesis } = services;
   let recognition = null;
 
@@ -25,13 +25,14 @@ export function createSpeech({ services, settings, closeSignal }) {
     /** Aborts the previous recognition. `createRecognition` describes `options` and the result. */
     startRecognition(options) {
       stopAudio();
-      recognition = createRecognition(services, { ...options, language: getLanguage() });
+      recognition = createRecognition(services, lock, { ...options, language: getLanguage() });
       return recognition;
     },
     stopRecognition: () => recognition?.stop(),
     isRecognizing: () => recognition !== null && !recognition.hasEnded(),
     /** Resolves with `downloaded`, `started` or `cancelled`. */
-    downloadModel: () => speechRecognition.downloadModel(getLanguage()),
+    downloadModel: () =>
+      lock.runWithSystemUi(() => speechRecognition.downloadModel(getLanguage()), { resolvesAtLaunch: true }),
 
     /** Resolves when `text` is finished or stopped, and rejects when the speech engine fails. */
     speak(text) {

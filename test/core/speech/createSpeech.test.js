@@ -4,7 +4,6 @@ import { loadTestCore } from '../../support/loadTestCore';
 function recognize(core, onListen = () => {}) {
   return new Promise((onEnd) => {
     core.speech.startRecognition({
-      runWithSystemUi: core.lock.runWithSystemUi,
       onListen: () => queueMicrotask(onListen),
       onEnd,
     });
