@@ -1,6 +1,7 @@
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { useStore } from 'zustand';
 import { useCore } from '../../core/CoreContext';
 import { Background } from '../../ui/Background';
@@ -12,11 +13,11 @@ const selectIsHidden = ({ mode, isLocked, isForeground }) => isLocked || (mode !
 
 /**
  * Android sends Back to a Modal instead of to the BackHandler listeners, whenever they were added.
- * iOS has no Back, and cannot present a Modal while the photo picker or the share sheet is open.
+ * iOS cannot present a Modal while the photo picker or the share sheet is open, and an overlay covers both.
  */
 function LockLayer({ children }) {
   const { t } = useTranslation();
-  if (Platform.OS === 'ios') return <View style={StyleSheet.absoluteFill}>{children}</View>;
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
   return (
     <Modal
       transparent

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, DeviceEventEmitter, Keyboard, Modal, Platform } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { createDeferred } from '../../support/createDeferred';
 import { createTestServices } from '../../support/createTestServices';
 import { openTab, pressControl, renderApp, t } from '../../support/renderApp';
@@ -122,4 +123,21 @@ test('on Android the lock screen is a Modal, whose Back leaves the app', async (
   fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
   expect(exitApp).toHaveBeenCalledTimes(1);
   expect(queryExposedTabs()).toEqual([]);
+});
+
+test('on iOS the lock screen is a window overlay, which covers a share sheet', async () => {
+  await renderApp({ services });
+  await reopenAndCancelPrompt();
+  const overlay = within(screen.UNSAFE_getByType(FullWindowOverlay));
+  expect(overlay.getByRole('button', { name: t('lock.unlock') })).toBeVisible();
+});
+
+test('the lock screen shows no text about the purpose of the app', async () => {
+  services.authentication.setNextResult('cancelled');
+  await renderApp({ services });
+  expect(screen.getAllByText(/./).map(({ props }) => props.children)).toEqual([
+    t('lock.title'),
+    t('lock.message'),
+    t('lock.unlock'),
+  ]);
 });
