@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
+import { useExclusiveAction } from '../../components/useExclusiveAction';
 import { useRequirePremium } from '../../components/usePremium';
 import { Button } from '../../ui/Button';
 import { FamilyPremiumPreview } from './FamilyPremiumPreview';
 import { MethodGuide } from './MethodGuide';
 import { useCreateMap } from './useCreateMap';
-import { useExclusiveAction } from './useExclusiveAction';
 
 export function FirstVisit() {
   const { t } = useTranslation();

@@ -7,11 +7,11 @@ import { useRequirePremium } from '../../components/usePremium';
 import { Button, ButtonRow } from '../../ui/Button';
 import { FamilyPremiumPreview } from './FamilyPremiumPreview';
 import { FigureSheet } from './figure/FigureSheet';
-import { useFigureLimitToast } from './figure/useFigureForm';
 import { FigureView, useListPreference } from './FigureView';
 import { LevelStepper } from './LevelStepper';
 import { MapSheets } from './maps/MapSheets';
 import { LEVELS, MAX_FIGURE_COUNT } from './model/constants';
+import { useFigureLimitToast } from './useFigureLimitToast';
 import { useMapChildren } from './useMapSummaries';
 
 // Below this window height, buttons under the canvas would be hidden by the tab bar.

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useExclusiveAction } from '../../components/useExclusiveAction';
 import { useCore } from '../../core/CoreContext';
 import { useToast } from '../../ui/Toast';
 
@@ -16,7 +17,7 @@ export function useStoreRequest() {
   const { subscription, lock, services } = useCore();
   const navigation = useNavigation();
   const showToast = useToast();
-  const isRunningRef = useRef(false);
+  const runExclusively = useExclusiveAction();
   const [state, setState] = useState({ pendingRequest: null, notice: null });
 
   /** Resolves with the notice to show, or with null when the user has premium. */
@@ -30,11 +31,8 @@ export function useStoreRequest() {
   }
 
   async function runRequest(requestName) {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
     setState({ pendingRequest: requestName, notice: null });
     const notice = await sendRequest(requestName);
-    isRunningRef.current = false;
     // The user may have closed the paywall during the request.
     if (!notice && navigation.isFocused()) navigation.goBack();
     else setState({ pendingRequest: null, notice });
@@ -43,5 +41,5 @@ export function useStoreRequest() {
     showToast({ icon: 'crown', message: t('paywall.unlocked') });
   }
 
-  return { ...state, runRequest };
+  return { ...state, runRequest: (requestName) => runExclusively(() => runRequest(requestName)) };
 }

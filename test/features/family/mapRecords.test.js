@@ -82,16 +82,35 @@ test('a restored figure compares as unchanged', async () => {
   expect(compareFigures(earlier.figures, later.figures)).toEqual({ added: [], removed: [], changed: [] });
 });
 
-test('a snapshot with every text at its limit in four-byte characters is under 90 KB', async () => {
+describe('with every text at its limit in four-byte characters', () => {
   const createText = (length) => '😀'.repeat(length);
-  const { records, mapId, takeSnapshot } = await createSampleRepository(0);
   const fields = Object.fromEntries(
     Object.entries(FIGURE_MAX_LENGTHS).map(([name, length]) => [name, createText(length)]),
   );
-  for (let index = 0; index < MAX_FIGURE_COUNT; index += 1) await addFigure(records, mapId, fields);
   const answers = { ...ANSWERS, notes: createText(REFLECTION_NOTES_MAX_LENGTH) };
   const reflection = { answers, text: createText(2000), safetyFlags: ['self_harm', 'threat'] };
-  const snapshot = await takeSnapshot({ answers, reflection });
-  expect(snapshot.figures).toHaveLength(MAX_FIGURE_COUNT);
-  expect(Buffer.byteLength(JSON.stringify(snapshot))).toBeLessThan(90_000);
+
+  async function takeLargeSnapshot(figureCount) {
+    const { records, figures, takeSnapshot } = await createSampleRepository(figureCount);
+    await records.saveMany(
+      'maps',
+      figures.map((figure) => ({ ...figure, ...fields, x: 0.1234, y: 0.1234 })),
+    );
+    return takeSnapshot({ answers, reflection });
+  }
+
+  test('a snapshot of 60 figures is under 90 KB', async () => {
+    const snapshot = await takeLargeSnapshot(MAX_FIGURE_COUNT);
+    expect(snapshot.figures).toHaveLength(MAX_FIGURE_COUNT);
+    expect(Buffer.byteLength(JSON.stringify(snapshot))).toBeLessThan(90_000);
+  });
+
+  test('a snapshot of 120 figures is refused', async () => {
+    expect(await takeLargeSnapshot(120)).toBe(false);
+  });
+});
+
+test('a snapshot keeps all of 120 figures with short texts', async () => {
+  const { takeSnapshot } = await createSampleRepository(120);
+  expect((await takeSnapshot()).figures).toHaveLength(120);
 });

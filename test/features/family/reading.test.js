@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createSampleMapRecords } from '../../../dev/samples/maps';
 import { enterText, pressControl, t } from '../../support/renderApp';
 import { createErrorResponse, NO_RESPONSE, stubServer } from '../../support/stubServer';
 import { openFamilyTab } from './support';
@@ -8,9 +9,9 @@ const createReflectionResponse = () => ({ reflection: REFLECTION, safetyFlags: [
 const rateOrder = (name, rating) => pressControl(new RegExp(`^${name}: ${rating} of 5`), 'radio');
 const saveReading = () => pressControl(t('family.reading.save'));
 
-async function enterReading(handleReflect = createReflectionResponse) {
+async function enterReading(handleReflect = createReflectionResponse, tabOptions) {
   const { requests } = stubServer({ '/ai/reflect': handleReflect });
-  const tab = await openFamilyTab();
+  const tab = await openFamilyTab(tabOptions);
   await pressControl(t('family.reading.start'));
   await rateOrder('Belonging', 4);
   await rateOrder('Hierarchy', 2);
@@ -49,6 +50,16 @@ describe('reading', () => {
     await pressControl(t('family.reading.start'));
     expect(await screen.findByText(t('family.levels.greater.belonging'))).toBeOnTheScreen();
     expect(screen.getAllByText(t('family.reading.unanswered'))).toHaveLength(3);
+  });
+
+  test('a snapshot too large to sync is refused with a message, and its answers stay', async () => {
+    const longTexts = { name: '😀'.repeat(40), role: '😀'.repeat(40), note: '😀'.repeat(160) };
+    const [map, ...figures] = createSampleMapRecords({ figureCount: 120, snapshotCount: 0 });
+    const maps = [map, ...figures.map((figure) => ({ ...figure, ...longTexts }))];
+    await enterReading(createReflectionResponse, { maps });
+    await saveReading();
+    expect(screen.getByText(t('family.limits.figures', { limit: 60 }))).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('A quiet week.')).toBeOnTheScreen();
   });
 
   test('notes get the crisis check', async () => {

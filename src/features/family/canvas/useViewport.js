@@ -36,7 +36,8 @@ export function useViewport({ width, height, fitScale }) {
     animateOffset(offsetX, width);
     animateOffset(offsetY, height);
     scale.set(withTiming(settledScale, { duration: MOTION_DURATION_MS }));
-  }, [settledScale, width, height, fitScale, scale, offsetX, offsetY]);
+    // `chosenScale` is listed because a small pinch snaps back without changing `settledScale`.
+  }, [chosenScale, settledScale, width, height, fitScale, scale, offsetX, offsetY]);
 
   const isPannable = settledScale > fitScale;
   const gesture = useMemo(() => {
@@ -53,6 +54,7 @@ export function useViewport({ width, height, fitScale }) {
     const pan = Gesture.Pan()
       .enabled(isPannable)
       .manualActivation(true)
+      .averageTouches(true)
       .onTouchesDown(({ allTouches: [touch] }) => touchStart.set({ x: touch.x, y: touch.y }))
       .onTouchesMove(({ allTouches: [touch], numberOfTouches }, manager) => {
         const start = touchStart.get();

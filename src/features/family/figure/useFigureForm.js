@@ -1,20 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useExclusiveAction } from '../../../components/useExclusiveAction';
 import { useStorageAction } from '../../../components/useStorageAction';
 import { useCore } from '../../../core/CoreContext';
 import { useToast } from '../../../ui/Toast';
 import { getDraftKey } from '../draftKeys';
-import { MAX_FIGURE_COUNT } from '../model/constants';
 import { EMPTY_FIGURE, normalizeFigureFields, validateFigure } from '../model/figureFields';
 import { addFigure, COLLECTION, restoreFigure, updateFigure } from '../model/mapRecords';
-import { useExclusiveAction } from '../useExclusiveAction';
-
-/** Returns `showFigureLimit()`, which says that the map is full. */
-export function useFigureLimitToast() {
-  const { t } = useTranslation();
-  const showToast = useToast();
-  return () => showToast({ icon: 'alert', message: t('family.limits.figures', { limit: MAX_FIGURE_COUNT }) });
-}
+import { useFigureLimitToast } from '../useFigureLimitToast';
 
 /** Edits `figure`, or a new one without it. The draft holds only the fields that the user changed. */
 export function useFigureForm({ mapId, figure, onDone }) {

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../../components/TextField';
+import { useExclusiveAction } from '../../../components/useExclusiveAction';
 import { useCore } from '../../../core/CoreContext';
 import { useDraft } from '../../../core/drafts/useDraft';
 import { isBlank, isWithinLimit } from '../../../core/utilities/text';
 import { Button } from '../../../ui/Button';
 import { TITLE_MAX_LENGTH } from '../model/constants';
 import { normalizeLine } from '../model/figureFields';
-import { useExclusiveAction } from '../useExclusiveAction';
 
 /** `onSave(title)` resolves with whether it was stored; only then is the draft removed and `onDone` called. */
 export function MapTitleForm({ draftKey, initialTitle = '', onSave, onDone }) {

@@ -1,5 +1,5 @@
 import { createRecordId, RecordError } from '../../../core/records/createRecordRepository';
-import { MAX_FIGURE_COUNT } from './constants';
+import { MAX_FIGURE_COUNT, MAX_SNAPSHOT_BYTE_COUNT } from './constants';
 import { EMPTY_FIGURE } from './figureFields';
 import { findFreePosition } from './placement';
 import { createSnapshot } from './reading';
@@ -68,8 +68,11 @@ export async function restoreFigure(records, figure) {
   return records.save(COLLECTION, { ...figure, id: undefined });
 }
 
+/** Returns the snapshot, or false when sync has brought so many figures that it would be too large to sync. */
 export async function saveSnapshot(records, { mapId, answers, reflection }) {
   const ids = (await listFigures(records, mapId)).map(({ id }) => id);
   const figures = await records.getMany(COLLECTION, ids);
-  return records.save(COLLECTION, createSnapshot({ mapId, answers, reflection, figures }));
+  const snapshot = createSnapshot({ mapId, answers, reflection, figures });
+  if (new TextEncoder().encode(JSON.stringify(snapshot)).length > MAX_SNAPSHOT_BYTE_COUNT) return false;
+  return records.save(COLLECTION, snapshot);
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAiRequest } from '../../../components/ai/useAiRequest';
+import { useExclusiveAction } from '../../../components/useExclusiveAction';
 import { useRequirePremium } from '../../../components/usePremium';
 import { useStorageAction } from '../../../components/useStorageAction';
 import { REFLECTION_NOTES_MAX_LENGTH } from '../../../core/ai/operations';
@@ -13,7 +14,7 @@ import { useToast } from '../../../ui/Toast';
 import { getReadingDraftKeys } from '../draftKeys';
 import { saveSnapshot } from '../model/mapRecords';
 import { createAnswers, isFullyRated, isReflectionCurrent } from '../model/reading';
-import { useExclusiveAction } from '../useExclusiveAction';
+import { useFigureLimitToast } from '../useFigureLimitToast';
 
 /** The state and actions of a reading. Ratings, notes and the reflection are drafts of the map and level. */
 export function useReading(mapId, level) {
@@ -24,6 +25,7 @@ export function useReading(mapId, level) {
   const runStorageAction = useStorageAction();
   const runExclusively = useExclusiveAction();
   const showToast = useToast();
+  const showFigureLimit = useFigureLimitToast();
   const request = useAiRequest('reflect');
   const [areMissingRatingsMarked, setAreMissingRatingsMarked] = useState(false);
 
@@ -62,7 +64,9 @@ export function useReading(mapId, level) {
     const answers = validateAnswers();
     if (!answers || !(await requirePremium('family'))) return;
     request.cancel();
-    if (!(await runStorageAction(() => saveSnapshot(records, { mapId, answers, reflection })))) return;
+    const snapshot = await runStorageAction(() => saveSnapshot(records, { mapId, answers, reflection }));
+    if (snapshot === false) showFigureLimit();
+    if (!snapshot) return;
     services.haptics.play('success');
     showToast({ message: t('family.reading.saved') });
     if (navigation.isFocused()) navigation.goBack();
