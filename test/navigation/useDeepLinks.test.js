@@ -1,22 +1,29 @@
 import { act, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { createSampleRealityTest } from '../../dev/samples/sessions';
 import { createUrlSource } from '../../src/services/createUrlSource';
 import { createTestServices } from '../support/createTestServices';
-import { flushTimers } from '../support/flushTimers';
 import { enterText, openTab, pressControl, renderApp, t } from '../support/renderApp';
 import { stubServer } from '../support/stubServer';
 
-// The tools' own tests cover their screens. These stubs show only the route that a link produced.
-jest.mock('../../src/features/tools/routes', () => {
-  const { Text } = require('react-native');
-  const RouteStub = ({ route }) => <Text>{`${route.name} ${route.params?.sessionId ?? ''}`}</Text>;
-  const names = ['Breathing', 'TimedPractice', 'RealityReview'];
-  return { toolsRoutes: names.map((name) => ({ name, getComponent: () => RouteStub })) };
-});
+// Navigation timers would otherwise update state outside `act`.
+jest.useFakeTimers();
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
+const BREATHING_TITLE = t('tools.breathing.title');
+const TIMED_TITLE = t('tools.timed.title');
+const flushTimers = () => act(() => jest.advanceTimersByTimeAsync(0));
+const getHeading = (name) => screen.getByRole('heading', { name });
 const getSelectedTab = () => screen.getByRole('tab', { selected: true });
 const countScreens = (text) => screen.queryAllByText(text, INCLUDE_HIDDEN).length;
+
+/** Returns the `records` option with one reality test for each of `ids`, whose belief is `Belief <id>`. */
+function createPendingReviews(...ids) {
+  const session = createSampleRealityTest(0);
+  return {
+    sessions: ids.map((id) => ({ ...session, id, payload: { ...session.payload, belief: `Belief ${id}` } })),
+  };
+}
 
 async function openLink(services, path) {
   await act(async () => services.linking.emitUrl(`evensay://${path}`));
@@ -49,17 +56,25 @@ test.each(['analyse', 'rewrite'])('the %s link closes open screens and selects i
   await openLink(services, 'timed');
   await openLink(services, path);
   expect(getSelectedTab()).toHaveAccessibleName(t(`tabs.${path}`));
-  expect(countScreens('TimedPractice')).toBe(0);
+  expect(countScreens(TIMED_TITLE)).toBe(0);
 });
 
-test.each([
-  ['breathing', 'Breathing'],
-  ['timed', 'TimedPractice'],
-  ['review/session-1', 'RealityReview session-1'],
-])('the %s link opens %s', async (path, expectedText) => {
+test.each(['breathing', 'timed'])('the %s link opens its tool', async (path) => {
   const { services } = await renderApp();
   await openLink(services, path);
-  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  expect(getHeading(t(`tools.${path}.title`))).toBeOnTheScreen();
+});
+
+test('the review link opens the review of its session', async () => {
+  const { services } = await renderApp({ records: createPendingReviews('first', 'second') });
+  await openLink(services, 'review/first');
+  expect(screen.getByText('Belief first')).toBeOnTheScreen();
+});
+
+test('the review link of a deleted session says that it is gone', async () => {
+  const { services } = await renderApp();
+  await openLink(services, 'review/deleted');
+  expect(screen.getByText(t('common.missingMessage'))).toBeOnTheScreen();
 });
 
 test('the voice link opens voice chat without a request or the microphone', async () => {
@@ -85,21 +100,21 @@ test('an unknown link leaves the current screen open', async () => {
   const { services } = await renderApp();
   await openLink(services, 'timed');
   await openLink(services, 'unknown');
-  expect(screen.getByText('TimedPractice')).toBeOnTheScreen();
+  expect(getHeading(TIMED_TITLE)).toBeOnTheScreen();
 });
 
 test('a link returns to its open screen instead of stacking a copy', async () => {
   const { services } = await renderApp();
   for (const path of ['timed', 'timed', 'breathing', 'timed']) await openLink(services, path);
-  expect([countScreens('TimedPractice'), countScreens('Breathing')]).toEqual([1, 0]);
+  expect([countScreens(TIMED_TITLE), countScreens(BREATHING_TITLE)]).toEqual([1, 0]);
 });
 
 test('the review of another session does not replace the open review', async () => {
-  const { services } = await renderApp();
+  const { services } = await renderApp({ records: createPendingReviews('first', 'second') });
   await openLink(services, 'review/first');
   await openLink(services, 'review/second');
-  expect(screen.getByText('RealityReview second')).toBeOnTheScreen();
-  expect(countScreens('RealityReview first')).toBe(1);
+  expect(screen.getByText('Belief second')).toBeOnTheScreen();
+  expect(countScreens('Belief first')).toBe(1);
 });
 
 test.each(['linking', 'notifications'])('opens the initial URL of %s', async (serviceName) => {
@@ -107,7 +122,7 @@ test.each(['linking', 'notifications'])('opens the initial URL of %s', async (se
   services[serviceName].setInitialUrl('evensay://timed');
   await renderApp({ services });
   await flushTimers();
-  expect(screen.getByText('TimedPractice')).toBeOnTheScreen();
+  expect(getHeading(TIMED_TITLE)).toBeOnTheScreen();
 });
 
 test('opens a URL that is delivered synchronously inside subscribe', async () => {
@@ -118,7 +133,7 @@ test('opens a URL that is delivered synchronously inside subscribe', async () =>
   };
   await renderApp({ services });
   await flushTimers();
-  expect(screen.getByText('TimedPractice')).toBeOnTheScreen();
+  expect(getHeading(TIMED_TITLE)).toBeOnTheScreen();
 });
 
 test('a link waits for onboarding', async () => {
@@ -135,18 +150,18 @@ test('a link waits for the lock', async () => {
   services.authentication.setNextResult('cancelled');
   await renderApp({ services });
   await openLink(services, 'timed');
-  expect(countScreens('TimedPractice')).toBe(0);
+  expect(countScreens(TIMED_TITLE)).toBe(0);
   await pressControl(t('lock.unlock'));
   await flushTimers();
-  expect(screen.getByText('TimedPractice')).toBeOnTheScreen();
+  expect(getHeading(TIMED_TITLE)).toBeOnTheScreen();
 });
 
 test('without premium, the breathing link opens its screen after a purchase', async () => {
   const { services } = await renderApp({ isPremium: false });
   await openLink(services, 'breathing');
-  expect(countScreens('Breathing')).toBe(0);
+  expect(countScreens(BREATHING_TITLE)).toBe(0);
   await pressControl(t('paywall.startTrial'));
-  expect(await screen.findByText('Breathing')).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: BREATHING_TITLE })).toBeOnTheScreen();
 });
 
 test('closing the paywall discards the breathing link', async () => {
@@ -155,7 +170,7 @@ test('closing the paywall discards the breathing link', async () => {
   await pressControl(t('common.close'));
   await act(() => services.billing.grantSubscription());
   await openTab('rewrite');
-  expect(countScreens('Breathing')).toBe(0);
+  expect(countScreens(BREATHING_TITLE)).toBe(0);
 });
 
 test('the initial link is not replayed after "Delete all data"', async () => {
