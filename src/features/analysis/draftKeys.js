@@ -11,12 +11,16 @@ export const DRAFT_KEYS = {
 /** The number of screenshots that the conversation or text came from. */
 export const IMAGE_COUNT_DRAFT_KEY = 'analysis.imageCount';
 
+/** The message in the edit sheet, from its first change until the sheet closes. */
+export const EDITED_MESSAGE_DRAFT_KEY = 'analysis.editedMessage';
+
 /** Makes `value` the only analysis draft. `name` is a key of `DRAFT_KEYS`. */
 export function replaceDraft(drafts, name, value) {
   drafts.set(DRAFT_KEYS[name], value);
-  drafts.remove(...Object.values(DRAFT_KEYS).filter((key) => key !== DRAFT_KEYS[name]));
+  const otherKeys = Object.values(DRAFT_KEYS).filter((key) => key !== DRAFT_KEYS[name]);
+  drafts.remove(...otherKeys, EDITED_MESSAGE_DRAFT_KEY);
 }
 
 export function clearDrafts(drafts) {
-  drafts.remove(...Object.values(DRAFT_KEYS), IMAGE_COUNT_DRAFT_KEY);
+  drafts.remove(...Object.values(DRAFT_KEYS), IMAGE_COUNT_DRAFT_KEY, EDITED_MESSAGE_DRAFT_KEY);
 }

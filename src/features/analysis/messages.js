@@ -1,5 +1,5 @@
+import { parseTranscript, toSingleLine } from '../../core/ai/transcript';
 import { isBlank } from '../../core/utilities/text';
-import { toSingleLine } from '../../core/ai/transcript';
 
 const OPPOSITE_DIRECTIONS = { outgoing: 'incoming', incoming: 'outgoing', unknown: 'unknown' };
 
@@ -10,14 +10,15 @@ export function createMessages(parsedMessages) {
     .map(({ direction, text }, index) => ({ id: String(index), direction, text: toSingleLine(text) }));
 }
 
-/** `ownAuthor` is null when the user wrote none of the messages. */
-export function createMessagesFromAuthors(authoredMessages, ownAuthor) {
-  return createMessages(
-    authoredMessages.map(({ author, text }) => ({
+/** Takes the result of `findPastedChat`. `ownAuthor` is null when the user wrote none of the messages. */
+export function createMessagesFromPastedChat({ precedingText, messages }, ownAuthor) {
+  return createMessages([
+    ...parseTranscript(precedingText),
+    ...messages.map(({ author, text }) => ({
       direction: author === ownAuthor ? 'outgoing' : 'incoming',
       text,
     })),
-  );
+  ]);
 }
 
 export function updateMessage(messages, id, { direction, text }) {

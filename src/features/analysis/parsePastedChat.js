@@ -11,6 +11,13 @@ const QUOTATION_MARK_PATTERN = /["“”„«»]/g;
 const TITLE_PATTERN = /^(?:\S+ ){0,3}WhatsApp[^.!?]{0,60}(?:\.txt)?$/;
 
 const stripDirectionMarks = (text) => text.replace(DIRECTION_MARK_PATTERN, '').trim();
+const splitLines = (text) =>
+  text
+    .normalize('NFC')
+    .replace(NO_BREAK_SPACE_PATTERN, ' ')
+    .split(LINE_BREAK_PATTERN)
+    .map((line) => line.trimEnd());
+const isBlankOrTitle = (line) => stripDirectionMarks(line) === '' || TITLE_PATTERN.test(line.trim());
 
 /** Groups `lines` by timestamp, or returns null if text that would be lost precedes the first one. */
 function splitEntries(lines) {
@@ -19,7 +26,7 @@ function splitEntries(lines) {
     const content = stripTimestamp(line);
     if (content !== null) entries.push([content]);
     else if (entries.length > 0) entries[entries.length - 1].push(line);
-    else if (stripDirectionMarks(line) !== '' && !TITLE_PATTERN.test(line.trim())) return null;
+    else if (!isBlankOrTitle(line)) return null;
   }
   return entries;
 }
@@ -47,11 +54,23 @@ function stripMarkedLines(entries) {
  * without timestamps, system notices and media placeholders. Returns null for any other `text`.
  */
 export function parsePastedChat(text) {
-  const lines = text.normalize('NFC').replace(NO_BREAK_SPACE_PATTERN, ' ').split(LINE_BREAK_PATTERN);
-  const entries = splitEntries(lines.map((line) => line.trimEnd()));
+  const entries = splitEntries(splitLines(text));
   if (entries === null) return null;
   const messages = stripMarkedLines(entries.map(parseEntry).filter(Boolean))
     .map(({ author, body }) => ({ author, text: stripDirectionMarks(stripNotices(body)) }))
     .filter((message) => message.text !== '');
   return messages.length > 0 ? messages : null;
+}
+
+/**
+ * Finds a WhatsApp chat in `text`, also below other lines. Returns null, or `{precedingText, messages}`
+ * with the `messages` of `parsePastedChat`.
+ */
+export function findPastedChat(text) {
+  const lines = splitLines(text);
+  const startIndex = lines.findIndex((line) => stripTimestamp(line) !== null);
+  const messages = startIndex === -1 ? null : parsePastedChat(lines.slice(startIndex).join('\n'));
+  if (!messages) return null;
+  const precedingLines = lines.slice(0, startIndex).filter((line) => !isBlankOrTitle(line));
+  return { precedingText: precedingLines.join('\n'), messages };
 }

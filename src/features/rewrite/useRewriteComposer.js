@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useAiRequest } from '../../components/ai/useAiRequest';
+import { useClearErrorOnEdit } from '../../components/ai/useClearErrorOnEdit';
 import { useStorageAction } from '../../components/useStorageAction';
 import { REWRITE_MAX_LENGTH } from '../../core/ai/operations';
 import { useCore } from '../../core/CoreContext';
@@ -15,6 +16,7 @@ export const REPLY_TO_DRAFT_KEY = 'rewrite.replyTo';
 export function useRewriteComposer() {
   const { drafts, records } = useCore();
   const request = useAiRequest('rewrite');
+  useClearErrorOnEdit(request);
   const runStorageAction = useStorageAction();
   const [lastRewrite, setLastRewrite] = useState(null);
   const replyTo = useDraft(REPLY_TO_DRAFT_KEY);

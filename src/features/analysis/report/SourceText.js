@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { parseTranscript } from '../../../core/ai/transcript';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { withOpacity } from '../../../ui/colors';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme';
 import { PATTERN_COLORS } from '../../../ui/toxicityColors';
-import { parseTranscript } from '../../../core/ai/transcript';
 import { splitByQuotes } from './splitByQuotes';
 
 const COLLAPSED_LINE_COUNT = 12;

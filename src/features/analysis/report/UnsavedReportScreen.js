@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Screen } from '../../../components/Screen';
 import { Sheet } from '../../../components/Sheet';
+import { useExclusiveAction } from '../../../components/useExclusiveAction';
 import { useStorageAction } from '../../../components/useStorageAction';
 import { useCore } from '../../../core/CoreContext';
 import { Button, ButtonRow } from '../../../ui/Button';
@@ -19,6 +20,7 @@ export function UnsavedReportScreen({ navigation }) {
   const { t } = useTranslation();
   const { drafts, records } = useCore();
   const runStorageAction = useStorageAction();
+  const runExclusively = useExclusiveAction();
   const showToast = useToast();
   // The screen keeps showing the report while it slides away, after the draft is cleared.
   const [report] = useState(() => drafts.get(DRAFT_KEYS.report));
@@ -42,8 +44,10 @@ export function UnsavedReportScreen({ navigation }) {
     navigation.dispatch(action);
   }
 
+  const saveReport = () => runStorageAction(() => records.save('reports', report));
+
   async function saveAndLeave(action) {
-    if (!(await runStorageAction(() => records.save('reports', report)))) return;
+    if (!(await runExclusively(saveReport))) return;
     showToast({ message: t('common.saved') });
     leaveScreen(action);
   }

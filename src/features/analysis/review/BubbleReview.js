@@ -1,11 +1,11 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AiErrorBanner } from '../../../components/ai/AiErrorBanner';
 import { ListScreen } from '../../../components/ListScreen';
 import { SafetyCard } from '../../../components/safety/SafetyCard';
 import { useSafetyFlags } from '../../../components/safety/useSafetyFlags';
 import { ANALYSIS_MAX_LENGTH } from '../../../core/ai/operations';
-import { useCore } from '../../../core/CoreContext';
+import { formatTranscript, splitIntoParts } from '../../../core/ai/transcript';
 import { useFormatters } from '../../../core/i18n/useFormatters';
 import { countCharacters } from '../../../core/utilities/text';
 import { Banner } from '../../../ui/Banner';
@@ -13,20 +13,16 @@ import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Footnote } from '../../../ui/Footnote';
 import { assignUnknownMessages, swapSides, updateMessage } from '../messages';
-import { formatTranscript, splitIntoParts } from '../../../core/ai/transcript';
-import { replaceDraft } from '../draftKeys';
 import { MessageBubble } from './MessageBubble';
 import { MessageSheet } from './MessageSheet';
 import { PartSheet } from './PartSheet';
 import { ReviewHeader, UnreadImagesBanner } from './ReviewHeader';
-import { useConversationEditor } from './useConversationEditor';
 
 /** Shows the conversation as bubbles. `onAnalyse` receives the transcript of exactly the bubbles shown. */
-export function BubbleReview({ conversation, unreadCount, errorCode, onAnalyse }) {
+export function BubbleReview({ conversation, editor, unreadCount, errorCode, onAnalyse }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { drafts } = useCore();
-  const editor = useConversationEditor(conversation);
+  const listRef = useRef(null);
   const [isPartSheetOpen, setIsPartSheetOpen] = useState(false);
   const { messages, partIndex } = conversation;
 
@@ -89,16 +85,21 @@ export function BubbleReview({ conversation, unreadCount, errorCode, onAnalyse }
     });
   }
 
+  function analyseTranscript() {
+    // An error is shown in the list's header.
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+    onAnalyse(transcript);
+  }
+
   const footer = needsPart ? (
     <Button {...choosePartAction} />
   ) : (
     <>
-      <AiErrorBanner errorCode={errorCode} />
       <Footnote>{getFootnote()}</Footnote>
       <Button
         label={t('analysis.analyse')}
         isDisabled={messages.length === 0 || unknownCount > 0 || excessCount > 0}
-        onPress={() => onAnalyse(transcript)}
+        onPress={analyseTranscript}
       />
     </>
   );
@@ -106,17 +107,19 @@ export function BubbleReview({ conversation, unreadCount, errorCode, onAnalyse }
   return (
     <>
       <ListScreen
+        listRef={listRef}
         title={t('analysis.review.title')}
         actions={[
           editor.canUndo && { icon: 'undo', label: t('common.undo'), onPress: editor.undo },
           {
             icon: 'keyboard',
             label: t('analysis.review.editAsText'),
-            onPress: () => replaceDraft(drafts, 'text', fullTranscript),
+            onPress: editor.showAsText,
           },
         ]}
         header={
           <>
+            <AiErrorBanner errorCode={errorCode} />
             <SafetyCard flags={safetyFlags} />
             {renderBanner()}
             <ReviewHeader onSwapSides={() => editor.setMessages(swapSides(messages))} />

@@ -1,6 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useAiRequest } from '../../../components/ai/useAiRequest';
+import { useClearErrorOnEdit } from '../../../components/ai/useClearErrorOnEdit';
 import { useCore } from '../../../core/CoreContext';
 import { useDraft } from '../../../core/drafts/useDraft';
 import { DRAFT_KEYS, IMAGE_COUNT_DRAFT_KEY, replaceDraft } from '../draftKeys';
@@ -8,11 +10,15 @@ import { createReport } from '../report/createReport';
 import { BubbleReview } from './BubbleReview';
 import { PendingReport } from './PendingReport';
 import { TextReview } from './TextReview';
+import { useConversationEditor } from './useConversationEditor';
 
 export function ConversationReviewScreen({ navigation, route }) {
   const { drafts } = useCore();
   const conversation = useDraft(DRAFT_KEYS.conversation);
+  // Held here so that the undo history outlasts a pending analysis.
+  const editor = useConversationEditor(conversation);
   const request = useAiRequest('analyse');
+  useClearErrorOnEdit(request);
   const [hasReport, setHasReport] = useState(false);
   const isFocused = useIsFocused();
 
@@ -22,6 +28,7 @@ export function ConversationReviewScreen({ navigation, route }) {
   }, [hasReport, isFocused, navigation]);
 
   async function analyseText(sourceText) {
+    Keyboard.dismiss();
     const result = await request.send({ text: sourceText });
     if (!result) return;
     setHasReport(true);
@@ -37,7 +44,7 @@ export function ConversationReviewScreen({ navigation, route }) {
     onAnalyse: analyseText,
   };
   return conversation ? (
-    <BubbleReview conversation={conversation} {...reviewProps} />
+    <BubbleReview conversation={conversation} editor={editor} {...reviewProps} />
   ) : (
     <TextReview {...reviewProps} />
   );

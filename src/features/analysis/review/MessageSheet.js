@@ -49,11 +49,12 @@ function MessageForm({ message, onChange, onDelete, onAddBelow, onDone }) {
             icon="add"
             variant="tinted"
             isSmall
+            isDisabled={isBlank(fields.text)}
             onPress={onAddBelow}
           />
         </ButtonRow>
       )}
-      <Button label={t('common.done')} isDisabled={isBlank(fields.text)} onPress={onDone} />
+      <Button label={t('common.done')} onPress={onDone} />
     </>
   );
 }

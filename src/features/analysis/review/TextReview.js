@@ -4,6 +4,7 @@ import { AiErrorBanner } from '../../../components/ai/AiErrorBanner';
 import { Screen } from '../../../components/Screen';
 import { DraftTextField } from '../../../components/TextField';
 import { ANALYSIS_MAX_LENGTH } from '../../../core/ai/operations';
+import { parseTranscript } from '../../../core/ai/transcript';
 import { useCore } from '../../../core/CoreContext';
 import { useDraft } from '../../../core/drafts/useDraft';
 import { isBlank, isWithinLimit } from '../../../core/utilities/text';
@@ -11,10 +12,9 @@ import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { Footnote } from '../../../ui/Footnote';
 import { Paragraph } from '../../../ui/Paragraph';
-import { createMessages, createMessagesFromAuthors } from '../messages';
-import { parseTranscript } from '../../../core/ai/transcript';
+import { createMessages, createMessagesFromPastedChat } from '../messages';
 import { DRAFT_KEYS, IMAGE_COUNT_DRAFT_KEY, replaceDraft } from '../draftKeys';
-import { parsePastedChat } from '../parsePastedChat';
+import { findPastedChat } from '../parsePastedChat';
 import { AuthorSheet } from './AuthorSheet';
 import { UnreadImagesBanner } from './ReviewHeader';
 
@@ -32,7 +32,8 @@ export function TextReview({ unreadCount, errorCode, onAnalyse }) {
   const { drafts } = useCore();
   const textState = useDraft(DRAFT_KEYS.text, getTextState);
   const imageCount = useDraft(IMAGE_COUNT_DRAFT_KEY) ?? 0;
-  const [pastedMessages, setPastedMessages] = useState(null);
+  const [pastedChat, setPastedChat] = useState(null);
+  const scrollRef = useRef(null);
   const getText = () => drafts.get(DRAFT_KEYS.text) ?? '';
   const previousLengthRef = useRef(getText().length);
 
@@ -40,26 +41,29 @@ export function TextReview({ unreadCount, errorCode, onAnalyse }) {
   const showAsBubbles = (text) => showMessages(createMessages(parseTranscript(text)));
 
   function detectPaste(text) {
-    if (text.length - previousLengthRef.current >= MIN_PASTE_LENGTH) setPastedMessages(parsePastedChat(text));
+    if (text.length - previousLengthRef.current >= MIN_PASTE_LENGTH) setPastedChat(findPastedChat(text));
     previousLengthRef.current = text.length;
   }
 
   function runUnlessPastedChat(action) {
-    const messages = parsePastedChat(getText());
-    if (messages) setPastedMessages(messages);
+    const chat = findPastedChat(getText());
+    if (chat) setPastedChat(chat);
     else action(getText().trim());
+  }
+
+  function analyseText(text) {
+    // An error is shown above the field.
+    scrollRef.current.scrollTo({ y: 0, animated: false });
+    onAnalyse(text);
   }
 
   const isTooLong = textState === 'tooLong';
   const footer = (
-    <>
-      <AiErrorBanner errorCode={errorCode} />
-      <Button
-        label={t(isTooLong ? 'analysis.parts.choose' : 'analysis.analyse')}
-        isDisabled={textState === 'blank'}
-        onPress={() => runUnlessPastedChat(isTooLong ? showAsBubbles : onAnalyse)}
-      />
-    </>
+    <Button
+      label={t(isTooLong ? 'analysis.parts.choose' : 'analysis.analyse')}
+      isDisabled={textState === 'blank'}
+      onPress={() => runUnlessPastedChat(isTooLong ? showAsBubbles : analyseText)}
+    />
   );
   const bubblesAction = textState !== 'blank' && {
     icon: 'analyse',
@@ -68,7 +72,13 @@ export function TextReview({ unreadCount, errorCode, onAnalyse }) {
   };
 
   return (
-    <Screen title={t('analysis.review.title')} actions={[bubblesAction]} footer={footer}>
+    <Screen
+      title={t('analysis.review.title')}
+      actions={[bubblesAction]}
+      footer={footer}
+      scrollRef={scrollRef}
+    >
+      <AiErrorBanner errorCode={errorCode} />
       {unreadCount > 0 && imageCount === 0 && (
         <Banner
           icon="image"
@@ -92,9 +102,9 @@ export function TextReview({ unreadCount, errorCode, onAnalyse }) {
       />
       <Footnote icon="lock">{t('analysis.review.textFootnote')}</Footnote>
       <AuthorSheet
-        pastedMessages={pastedMessages}
-        onSelect={(ownAuthor) => showMessages(createMessagesFromAuthors(pastedMessages, ownAuthor))}
-        onClose={() => setPastedMessages(null)}
+        pastedMessages={pastedChat?.messages ?? null}
+        onSelect={(ownAuthor) => showMessages(createMessagesFromPastedChat(pastedChat, ownAuthor))}
+        onClose={() => setPastedChat(null)}
       />
     </Screen>
   );

@@ -1,16 +1,20 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
+import { formatTranscript } from '../../../core/ai/transcript';
 import { useCore } from '../../../core/CoreContext';
 import { isBlank } from '../../../core/utilities/text';
+import { DRAFT_KEYS, EDITED_MESSAGE_DRAFT_KEY, replaceDraft } from '../draftKeys';
 import { insertMessage, removeMessage, updateMessage } from '../messages';
-import { DRAFT_KEYS } from '../draftKeys';
 
-/** Changes the conversation draft, with undo, and holds the message that is open in the sheet. */
+/**
+ * Changes the conversation draft, with undo, and holds the message that is open in the sheet.
+ * The sheet's edits go to a draft of their own, which does not render the list and reopens after process
+ * death. They are applied as one undo step when the sheet closes.
+ */
 export function useConversationEditor(conversation) {
   const { drafts } = useCore();
   const [history, setHistory] = useState([]);
-  const [openMessage, setOpenMessage] = useState(null);
-  // The sheet's edits are applied as one undo step when it closes, and do not render the list meanwhile.
-  const editedMessageRef = useRef(null);
+  const getEditedMessage = () => drafts.get(EDITED_MESSAGE_DRAFT_KEY) ?? null;
+  const [openMessage, setOpenMessage] = useState(getEditedMessage);
 
   const updateConversation = (changes) =>
     drafts.set(DRAFT_KEYS.conversation, { ...conversation, ...changes });
@@ -21,19 +25,21 @@ export function useConversationEditor(conversation) {
   }
 
   function showInSheet(message) {
-    editedMessageRef.current = null;
+    drafts.set(EDITED_MESSAGE_DRAFT_KEY, undefined);
     setOpenMessage(message);
   }
 
+  /** Blank text deletes an existing message, and adds no new one. */
   function applyEdit() {
-    const message = editedMessageRef.current;
-    if (!message || isBlank(message.text)) return;
-    const isNew = message.id === undefined;
-    setMessages(
-      isNew
-        ? insertMessage(conversation.messages, message.previousId, message)
-        : updateMessage(conversation.messages, message.id, message),
-    );
+    const message = getEditedMessage();
+    if (!message) return;
+    const { messages } = conversation;
+    const hasText = !isBlank(message.text);
+    if (message.id !== undefined)
+      setMessages(
+        hasText ? updateMessage(messages, message.id, message) : removeMessage(messages, message.id),
+      );
+    else if (hasText) setMessages(insertMessage(messages, message.previousId, message));
   }
 
   const startNewMessage = (previousId) => showInSheet({ previousId, direction: 'incoming', text: '' });
@@ -43,6 +49,10 @@ export function useConversationEditor(conversation) {
     startNewMessage,
     editMessage: showInSheet,
     selectPart: (partIndex) => updateConversation({ partIndex }),
+    showAsText() {
+      setHistory([]);
+      replaceDraft(drafts, 'text', formatTranscript(conversation.messages));
+    },
     canUndo: history.length > 0,
     undo() {
       updateConversation({ messages: history[history.length - 1] });
@@ -50,9 +60,7 @@ export function useConversationEditor(conversation) {
     },
     sheetProps: {
       message: openMessage,
-      onChange(message) {
-        editedMessageRef.current = message;
-      },
+      onChange: (message) => drafts.set(EDITED_MESSAGE_DRAFT_KEY, message),
       onClose() {
         applyEdit();
         showInSheet(null);

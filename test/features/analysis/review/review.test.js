@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createAnalysisAnswer } from '../../../support/aiAnswers';
 import { enterText, pressControl, renderApp, t } from '../../../support/renderApp';
-import { NO_RESPONSE, stubServer } from '../../../support/stubServer';
+import { createErrorResponse, NO_RESPONSE, stubServer } from '../../../support/stubServer';
 
 jest.useFakeTimers();
 
@@ -13,14 +13,16 @@ beforeEach(() => {
 });
 
 async function typeText(text) {
-  await renderApp();
+  const { services } = await renderApp();
   await pressControl(t('analysis.typeText'));
   await enterText(t('analysis.textLabel'), text);
+  return services;
 }
 
 async function showBubbles(text = TRANSCRIPT) {
-  await typeText(text);
+  const services = await typeText(text);
   await pressControl(t('analysis.review.showAsBubbles'));
+  return services;
 }
 
 async function getSentText() {
@@ -58,6 +60,47 @@ test('a message can be added below another', async () => {
   expect(await getSentText()).toBe('Me: I am going out\nThem: Again?\nThem: You owe me');
 });
 
+test('a message whose text was erased is not sent', async () => {
+  await showBubbles();
+  await pressControl('Me: I am going out');
+  await enterText(t('analysis.review.messageLabel'), ' ');
+  await pressControl(t('common.close'));
+  expect(await getSentText()).toBe('Them: You owe me');
+});
+
+test('an unfinished edit of a message reopens after a restart', async () => {
+  const services = await showBubbles();
+  await pressControl('Me: I am going out');
+  await enterText(t('analysis.review.messageLabel'), 'Stay home');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  screen.unmount();
+
+  await renderApp({ services });
+  await pressControl(new RegExp(t('analysis.draft.text')));
+  await pressControl(t('common.done'));
+  expect(await getSentText()).toBe('Me: Stay home\nThem: You owe me');
+});
+
+test('undo is still available after a cancelled analysis', async () => {
+  server.handlers['/ai/analyse'] = () => NO_RESPONSE;
+  await showBubbles();
+  await pressControl(t('analysis.review.swapSides'));
+  await pressControl(t('analysis.analyse'));
+  await pressControl(t('common.cancel'));
+  await pressControl(t('common.undo'));
+  expect(screen.getByRole('button', { name: 'Me: I am going out' })).toBeOnTheScreen();
+});
+
+test('the error of a failed analysis disappears when the text is edited', async () => {
+  server.handlers['/ai/analyse'] = () => createErrorResponse('ai_refused', 422);
+  await typeText(TRANSCRIPT);
+  await pressControl(t('analysis.analyse'));
+  await screen.findByText(t('ai.errors.refused.title'));
+  await enterText(t('analysis.textLabel'), 'Them: hello');
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  expect(screen.queryByText(t('ai.errors.refused.title'))).toBeNull();
+});
+
 test('a deleted message is not sent', async () => {
   await showBubbles();
   await pressControl('Me: I am going out');
@@ -84,6 +127,13 @@ test('a pasted WhatsApp chat is sent without names and times', async () => {
   await typeText('11/01/2027, 09:41 - Robin: I am going out\n11/01/2027, 09:42 - Alex: You owe me');
   await pressControl('Robin');
   expect(await getSentText()).toBe(TRANSCRIPT);
+});
+
+test('a line above a pasted chat is kept, and the chat is sent without names and times', async () => {
+  await typeText('Is this normal?\n[11/01, 09:41] Robin: I am going out\n[11/01, 09:42] Alex: You owe me');
+  await pressControl('Robin');
+  await pressControl(t('analysis.review.assign.outgoing', { text: 'Is this normal?' }));
+  expect(await getSentText()).toBe(`Me: Is this normal?\n${TRANSCRIPT}`);
 });
 
 test('Analyse asks again for the user’s name instead of sending a pasted chat', async () => {
