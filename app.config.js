@@ -3,15 +3,22 @@ const path = require('node:path');
 const { version } = require('./package.json');
 const { BLOCKED_PERMISSIONS } = require('./native/android/blockedPermissions');
 const english = require('./native/locales/en.json');
+const { withAndroidAccentColor } = require('./plugins/withAndroidAccentColor');
 const { withAndroidBackupRules } = require('./plugins/withAndroidBackupRules');
 const { withAndroidShortcuts } = require('./plugins/withAndroidShortcuts');
 const { withGradleProperty } = require('./plugins/withGradleProperty');
+const { withIosSceneLifecycle } = require('./plugins/withIosSceneLifecycle');
 const { withoutAndroidDebugLogs } = require('./plugins/withoutAndroidDebugLogs');
 const { withoutPushNotifications } = require('./plugins/withoutPushNotifications');
 
 const APPLICATION_ID = 'app.evensay.mobile';
 const LOCALE_TAGS = ['en', 'es', 'pt-BR', 'fr', 'de', 'it', 'pl'];
-const COLORS = { darkBackground: '#071427', lightBackground: '#F5F9FF', primary: '#0A55C8' };
+const COLORS = {
+  darkBackground: '#071427',
+  lightBackground: '#F5F9FF',
+  darkPrimary: '#5A9CFF',
+  lightPrimary: '#0A55C8',
+};
 
 function loadLocale(localeTag) {
   const { permissions, shortcutLabels } = require(`./native/locales/${localeTag}.json`);
@@ -59,7 +66,10 @@ module.exports = function createAppConfig({ projectRoot }) {
     plugins: [
       // Mods run in reverse order of registration, so this must precede expo-notifications.
       withoutPushNotifications,
-      ['expo-notifications', { icon: resolvePath('assets/notification-icon.png'), color: COLORS.primary }],
+      [
+        'expo-notifications',
+        { icon: resolvePath('assets/notification-icon.png'), color: COLORS.lightPrimary },
+      ],
       ['expo-dev-client', { addGeneratedScheme: false }],
       ['expo-image-picker', { cameraPermission: false }],
       ['expo-localization', { supportsRTL: false }],
@@ -74,11 +84,15 @@ module.exports = function createAppConfig({ projectRoot }) {
           dark: { image: resolvePath('assets/splash-dark.png'), backgroundColor: COLORS.darkBackground },
         },
       ],
+      withIosSceneLifecycle,
+      [withAndroidAccentColor, { light: COLORS.lightPrimary, dark: COLORS.darkPrimary }],
       withAndroidBackupRules,
       withoutAndroidDebugLogs,
       [withAndroidShortcuts, { defaultLabels: english.shortcutLabels }],
       // AsyncStorage's default limit on Android is 6 MB.
       [withGradleProperty, { name: 'AsyncStorage_db_size_in_MB', value: '256' }],
+      // R8 and lint run in the Gradle daemon, whose default is 2 GB of heap and 512 MB of metaspace.
+      [withGradleProperty, { name: 'org.gradle.jvmargs', value: '-Xmx4096m -XX:MaxMetaspaceSize=1024m' }],
     ],
   };
 };

@@ -1,6 +1,6 @@
 const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 
-const { withAndroidResources } = require('./withAndroidResources');
+const { withAndroidFiles } = require('./withAndroidFiles');
 
 const STORAGE_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
 const EXCLUSIONS = STORAGE_DOMAINS.map((domain) => `<exclude domain="${domain}" path="." />`).join('\n    ');
@@ -18,7 +18,7 @@ const DATA_EXTRACTION_RULES = `<?xml version="1.0" encoding="utf-8"?>
 
 /** From Android 12, `allowBackup="false"` no longer stops device-to-device transfer; these rules do. */
 function withAndroidBackupRules(config) {
-  config = withAndroidResources(config, { 'xml/data_extraction_rules.xml': DATA_EXTRACTION_RULES });
+  config = withAndroidFiles(config, { 'res/xml/data_extraction_rules.xml': DATA_EXTRACTION_RULES });
   return withAndroidManifest(config, (modConfig) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
     application.$['android:dataExtractionRules'] = '@xml/data_extraction_rules';

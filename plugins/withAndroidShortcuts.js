@@ -1,7 +1,12 @@
+const fs = require('node:fs');
+const path = require('node:path');
+
 const { AndroidConfig, withAndroidManifest, withStringsXml } = require('expo/config-plugins');
 
-const { withAndroidResources } = require('./withAndroidResources');
+const { withAndroidFiles } = require('./withAndroidFiles');
 
+const ACTIVITY_NAME = 'ShortcutActivity';
+const ACTIVITY_SOURCE_PATH = path.join(__dirname, `../native/android/${ACTIVITY_NAME}.kt`);
 const SHORTCUTS_META_DATA_NAME = 'android.app.shortcuts';
 const CAPABILITY_NAME = 'actions.intent.OPEN_APP_FEATURE';
 
@@ -27,7 +32,7 @@ function renderIcon(pathData) {
 
 function renderTargetAttributes({ android }) {
   return `android:action="android.intent.action.VIEW"
-      android:targetPackage="${android.package}" android:targetClass="${android.package}.MainActivity"`;
+      android:targetPackage="${android.package}" android:targetClass="${android.package}.${ACTIVITY_NAME}"`;
 }
 
 function renderShortcut(config, id) {
@@ -58,13 +63,19 @@ ${shortcuts.join('\n')}
 `;
 }
 
-function withShortcutResources(config) {
+function renderActivitySource({ android }) {
+  return fs.readFileSync(ACTIVITY_SOURCE_PATH, 'utf8').replace(/^package .+/, `package ${android.package}`);
+}
+
+function withShortcutFiles(config) {
+  const packageDirectory = config.android.package.replaceAll('.', '/');
   const icons = Object.entries(ICON_PATH_BY_SHORTCUT_ID).map(([id, pathData]) => [
-    `drawable/shortcut_${id}.xml`,
+    `res/drawable/shortcut_${id}.xml`,
     renderIcon(pathData),
   ]);
-  return withAndroidResources(config, {
-    'xml/shortcuts.xml': renderShortcutsFile(config),
+  return withAndroidFiles(config, {
+    [`java/${packageDirectory}/${ACTIVITY_NAME}.kt`]: renderActivitySource(config),
+    'res/xml/shortcuts.xml': renderShortcutsFile(config),
     ...Object.fromEntries(icons),
   });
 }
@@ -79,23 +90,34 @@ function withDefaultLabels(config, defaultLabels) {
   });
 }
 
-function withShortcutsMetaData(config) {
+function replaceManifestItem(items, attributes) {
+  const otherItems = (items ?? []).filter((item) => item.$['android:name'] !== attributes['android:name']);
+  return [...otherItems, { $: attributes }];
+}
+
+function withShortcutsManifest(config) {
   return withAndroidManifest(config, (modConfig) => {
-    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(modConfig.modResults);
-    const otherItems = (activity['meta-data'] ?? []).filter(
-      (item) => item.$['android:name'] !== SHORTCUTS_META_DATA_NAME,
-    );
-    activity['meta-data'] = [
-      ...otherItems,
-      { $: { 'android:name': SHORTCUTS_META_DATA_NAME, 'android:resource': '@xml/shortcuts' } },
-    ];
+    const mainActivity = AndroidConfig.Manifest.getMainActivityOrThrow(modConfig.modResults);
+    mainActivity['meta-data'] = replaceManifestItem(mainActivity['meta-data'], {
+      'android:name': SHORTCUTS_META_DATA_NAME,
+      'android:resource': '@xml/shortcuts',
+    });
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
+    application.activity = replaceManifestItem(application.activity, {
+      'android:name': `.${ACTIVITY_NAME}`,
+      // App Actions start the activity from Assistant's process.
+      'android:exported': 'true',
+      'android:taskAffinity': '',
+      'android:excludeFromRecents': 'true',
+      'android:theme': '@android:style/Theme.NoDisplay',
+    });
     return modConfig;
   });
 }
 
 /** Adds launcher shortcuts and App Actions. Translated labels come from the `locales` configuration. */
 function withAndroidShortcuts(config, { defaultLabels }) {
-  return withShortcutsMetaData(withDefaultLabels(withShortcutResources(config), defaultLabels));
+  return withShortcutsManifest(withDefaultLabels(withShortcutFiles(config), defaultLabels));
 }
 
 module.exports = { withAndroidShortcuts };

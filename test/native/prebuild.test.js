@@ -38,15 +38,22 @@ describe('Android', () => {
     ]);
   });
 
-  test('each shortcut opens its link in the main activity', async () => {
+  test('each shortcut opens its link in the forwarding activity', async () => {
     const { shortcuts } = await readXml(RESOURCE_DIRECTORY, 'xml/shortcuts.xml');
     const intents = shortcuts.shortcut.map((shortcut) => shortcut.intent[0].$);
 
     expect(intents.map((intent) => intent['android:data'])).toEqual(SHORTCUT_LINKS);
     for (const intent of intents) {
       const classPath = `${intent['android:targetClass'].replaceAll('.', '/')}.kt`;
-      expect(readFile('android/app/src/main/java', classPath)).toContain('class MainActivity');
+      expect(readFile('android/app/src/main/java', classPath)).toContain('class ShortcutActivity');
     }
+  });
+
+  test("the forwarding activity runs outside the main activity's task", async () => {
+    const { manifest } = await readXml('android/app/src/main/AndroidManifest.xml');
+    expect(manifest.application[0].activity.slice(1).map(({ $ }) => $)).toEqual([
+      expect.objectContaining({ 'android:name': '.ShortcutActivity', 'android:taskAffinity': '' }),
+    ]);
   });
 
   test('each shortcut is bound to the App Action', async () => {
@@ -81,13 +88,24 @@ describe('Android', () => {
     expect(domains).toEqual(['root', 'file', 'database', 'sharedpref', 'external']);
   });
 
-  test('a release applies the rules that remove debug logs', () => {
+  test.each([
+    ['values', '#0A55C8'],
+    ['values-night', '#5A9CFF'],
+  ])('%s sets the accent color of native dialogs to %s', (directory, expectedColor) => {
+    expect(readFile(RESOURCE_DIRECTORY, 'values/styles.xml')).toContain('>@color/colorAccent<');
+    expect(readFile(RESOURCE_DIRECTORY, directory, 'colors.xml')).toContain(
+      `"colorAccent">${expectedColor}<`,
+    );
+  });
+
+  test('a release applies the rules that remove debug logs and keep ML Kit', () => {
     const [rulesPath] = findAll(
       readFile('android/app/build.gradle'),
       /proguard-android-optimize\.txt"\), "([^"]+)"/g,
     );
 
     expect(readFile('android/app', rulesPath)).toContain('-assumenosideeffects class android.util.Log');
+    expect(readFile('android/app', rulesPath)).toContain('-keep class com.google.mlkit.** { *; }');
     expect(readFile('android/gradle.properties')).toContain('android.enableMinifyInReleaseBuilds=true');
   });
 });
@@ -95,6 +113,24 @@ describe('Android', () => {
 describe('iOS', () => {
   const readIntentSource = () => readFile('native/ios/EvensayShortcuts.swift');
   const readXcodeProject = () => readFile('ios/Evensay.xcodeproj/project.pbxproj');
+
+  test("Info.plist names Expo's scene delegate", () => {
+    const [className] = findAll(
+      readFile('ios/Evensay/Info.plist'),
+      /UISceneDelegateClassName<\/key>\s*<string>(\w+)/g,
+    );
+    expect(readFile('node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift')).toContain(
+      `@objc(${className})`,
+    );
+  });
+
+  test('the app delegate provides the React Native factory and creates no window', () => {
+    const source = readFile('ios/Evensay/AppDelegate.swift');
+
+    expect(source).toContain('class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider {');
+    expect(source).toContain('reactNativeFactory = factory');
+    expect(source).not.toMatch(/UIWindow\(|startReactNative/);
+  });
 
   test('the app target includes native/ios', () => {
     expect(readXcodeProject()).toMatch(
