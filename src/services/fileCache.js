@@ -3,9 +3,10 @@ import { Directory, Paths } from 'expo-file-system';
 import { runBestEffort } from './runBestEffort';
 
 export const EXPORT_DIRECTORY_NAME = 'Export';
+export const PICKER_DIRECTORY_NAME = 'ImagePicker';
 
 // expo-image-picker and expo-print choose the first two names.
-const USER_CONTENT_DIRECTORY_NAMES = ['ImagePicker', 'Print', EXPORT_DIRECTORY_NAME];
+const USER_CONTENT_DIRECTORY_NAMES = [PICKER_DIRECTORY_NAME, 'Print', EXPORT_DIRECTORY_NAME];
 
 export function deleteIfExists(entry) {
   if (entry.exists) entry.delete();

@@ -1,11 +1,9 @@
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
-import { deleteIfExists } from './fileCache';
+import { deleteIfExists, PICKER_DIRECTORY_NAME } from './fileCache';
 
-const PERMISSION_ERROR_CODES = ['ERR_USER_REJECTED_PERMISSIONS', 'ERR_MISSING_CAMERA_PERMISSION'];
-
-// The system picker runs outside the app, so no photo library permission is requested.
+// The system picker runs outside the app and needs no permission, so the status is never 'denied'.
 async function pickImages({ limit }) {
   try {
     const result = await launchImageLibraryAsync({
@@ -21,7 +19,8 @@ async function pickImages({ limit }) {
       images: result.assets.map(({ uri, width, height }) => ({ uri, width, height })),
     };
   } catch (error) {
-    if (PERMISSION_ERROR_CODES.includes(error.code)) return { status: 'denied', images: [] };
+    // One unreadable image fails the selection after the previous ones have been copied.
+    deleteIfExists(new Directory(Paths.cache, PICKER_DIRECTORY_NAME));
     throw error;
   }
 }

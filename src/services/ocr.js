@@ -22,14 +22,19 @@ function isRotated({ cornerPoints }) {
 
 // Frames and the picker's size are both in pixels. For a photo with an EXIF rotation, however, the
 // size describes the upright image and iOS frames the stored bitmap, in which the lines are rotated.
-function areFramesInImageSpace(blocks, { width, height }) {
+function areFramesInImageSpace(blocks) {
   const lines = blocks.flatMap((block) => block.lines);
-  return width > 0 && height > 0 && lines.filter(isRotated).length <= lines.length / 2;
+  return lines.filter(isRotated).length <= lines.length / 2;
 }
 
 async function recognizeText(image) {
+  // The picker reports no size for a file that it cannot decode. On iOS, the library would pass
+  // a nil image to ML Kit, which raises a native exception.
+  if (!(image.width > 0 && image.height > 0)) {
+    throw new Error(`The image is not decodable: width is ${image.width} and height is ${image.height}.`);
+  }
   const blocks = await recognizeBlocks(image.uri);
-  const keepsFrames = areFramesInImageSpace(blocks, image);
+  const keepsFrames = areFramesInImageSpace(blocks);
   const toElement = ({ text, frame }) => (keepsFrames && frame ? { text, frame } : { text });
   return {
     width: image.width,

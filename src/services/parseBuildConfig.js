@@ -6,8 +6,10 @@ function getRequiredVariable(environment, name) {
 
 /** @returns {import('../core/services/contract').Services['config']} */
 export function parseBuildConfig(environment) {
-  return {
-    apiUrl: getRequiredVariable(environment, 'EXPO_PUBLIC_API_URL'),
-    aiProviderName: getRequiredVariable(environment, 'EXPO_PUBLIC_AI_PROVIDER_NAME'),
-  };
+  const apiUrl = getRequiredVariable(environment, 'EXPO_PUBLIC_API_URL');
+  // iOS permits cleartext to local addresses in a release too, since it shares Info.plist with development builds.
+  if (!/^https:\/\//i.test(apiUrl)) {
+    throw new Error(`EXPO_PUBLIC_API_URL must start with "https://", but is "${apiUrl}".`);
+  }
+  return { apiUrl, aiProviderName: getRequiredVariable(environment, 'EXPO_PUBLIC_AI_PROVIDER_NAME') };
 }

@@ -16,7 +16,7 @@ function createIosScreenPrivacy() {
   };
 }
 
-// FLAG_SECURE belongs to the activity, which a launcher shortcut recreates while JavaScript keeps
+// FLAG_SECURE belongs to the activity, which a font size change recreates while JavaScript keeps
 // running. The library ignores a key that it already holds, so each activation uses a new key.
 function createAndroidScreenPrivacy() {
   let activeKey = null;

@@ -2,7 +2,7 @@ import * as Haptics from 'expo-haptics';
 import * as KeepAwake from 'expo-keep-awake';
 import * as SecureStore from 'expo-secure-store';
 import * as SplashScreen from 'expo-splash-screen';
-import { AppState } from 'react-native';
+import { Appearance, AppState } from 'react-native';
 
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createNativeServices } from '../../src/services/createNativeServices';
@@ -54,6 +54,10 @@ test.each(Object.keys(ENVIRONMENT))('a missing or blank %s is an error that name
   expect(() => parseBuildConfig({ ...ENVIRONMENT, [name]: ' ' })).toThrow(`${name} is not set`);
 });
 
+test.each(['http://192.168.1.2:8080', 'api.example.org'])('rejects the non-HTTPS API URL %s', (apiUrl) => {
+  expect(() => parseBuildConfig({ ...ENVIRONMENT, EXPO_PUBLIC_API_URL: apiUrl })).toThrow('"https://"');
+});
+
 test('deletes the screenshots and PDFs of a previous process', () => {
   expect([...fileUris]).toEqual(['file:///cache/font.ttf']);
 });
@@ -64,6 +68,16 @@ test('keeps the splash screen until hideSplashScreen', () => {
 
   services.systemUi.hideSplashScreen();
   expect(SplashScreen.hide).toHaveBeenCalled();
+});
+
+test.each([
+  ['system', 'unspecified'],
+  ['dark', 'dark'],
+  ['light', 'light'],
+])('the %s theme sets the native color scheme to %s', (preference, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  services.systemUi.setColorScheme(preference);
+  expect(setColorScheme).toHaveBeenCalledWith(expectedScheme);
 });
 
 test('stores secrets for this device only', async () => {

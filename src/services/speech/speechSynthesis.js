@@ -4,7 +4,6 @@ import { Platform } from 'react-native';
 import { localization } from '../localization';
 import { runBestEffort } from '../runBestEffort';
 import { selectLocale } from './speechLocales';
-import { splitText } from './splitText';
 
 /** Returns the `language` option. Without it, and without `voice`, the user's system voice speaks. */
 function selectLanguageOption(language, voices) {
@@ -15,14 +14,15 @@ function selectLanguageOption(language, voices) {
   return selectLocale(language, voiceLocales) ?? language;
 }
 
-function speakChunk(chunk, languageOption) {
+// The server limits a reply to 2,000 code points, which fits the 4,000 UTF-16 units that Android accepts.
+function speakUtterance(text, languageOption) {
   return new Promise((resolve, reject) => {
-    Speech.speak(chunk, {
+    Speech.speak(text, {
       language: languageOption,
       // iOS then uses a playback session of its own, independent of the one that recognition configured.
       useApplicationAudioSession: false,
-      onDone: () => resolve('done'),
-      onStopped: () => resolve('stopped'),
+      onDone: () => resolve(),
+      onStopped: () => resolve(),
       onError: reject,
     });
   });
@@ -31,11 +31,7 @@ function speakChunk(chunk, languageOption) {
 async function speakText(text, language, playback) {
   // This also waits for Android's engine, which ignores `stop` for text queued during its start-up.
   const voices = await Speech.getAvailableVoicesAsync();
-  const languageOption = selectLanguageOption(language, voices);
-  for (const chunk of splitText(text, Speech.maxSpeechInputLength)) {
-    if (playback.isStopped) return;
-    if ((await speakChunk(chunk, languageOption)) === 'stopped') return;
-  }
+  if (!playback.isStopped) await speakUtterance(text, selectLanguageOption(language, voices));
 }
 
 /**
