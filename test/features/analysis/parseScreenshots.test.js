@@ -50,6 +50,7 @@ describe('messages', () => {
     '??',
     'Read',
     '5 min',
+    'a 5 min',
     'Friday',
     'online',
     'Really',
@@ -236,3 +237,13 @@ describe('missing frames', () => {
     ]);
   });
 });
+
+test.each(['a 6 min', 'a 5min', 'a1min v'])(
+  'removes the relative time "%s" with its misread icons',
+  (text) => {
+    const lines = layOutBubbles(CONVERSATION.slice(0, 2));
+    const { left, top, width } = lines[1].frame;
+    const timeLine = createOcrLine(text, { right: left + width, top: top + 66, fontSize: 41 });
+    expect(parseLines([...createInterfaceLines(), ...lines, timeLine])).toEqual(CONVERSATION.slice(0, 2));
+  },
+);

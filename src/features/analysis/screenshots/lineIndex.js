@@ -1,4 +1,4 @@
-// A line index is a Map to `[{segment, index}]` from the start of a line, from its end, and from the whole
+// A line index maps to `[{segment, index}]` from the start of a line, from its end, and from the whole
 // line with the next one. One OCR error leaves the start or the end intact, so overlaps are found without
 // comparing all pairs of lines.
 
@@ -13,22 +13,35 @@ const getAffixLength = (keyLength) =>
 const getAffixes = (key, length) => [`${key.slice(0, length)}…`, `…${key.slice(-length)}`];
 const getPairKey = (lines, index) => `${lines[index].key}\n${lines[index + 1]?.key ?? ''}`;
 
-/** Adds the lines of `segment` from `startIndex` on to `lineIndex`. */
-export function indexLines(lineIndex, segment, startIndex) {
+export const createLineIndex = () => ({ entriesByKey: new Map(), entryByLine: new Map() });
+
+/**
+ * Adds the lines of `segment` from `startIndex` on. A line that is already indexed only gets its new
+ * position, because every merge moves all lines of the lower segment.
+ */
+export function indexLines({ entriesByKey, entryByLine }, segment, startIndex) {
   for (let index = startIndex; index < segment.lines.length; index += 1) {
-    const { key } = segment.lines[index];
+    const line = segment.lines[index];
+    const existingEntry = entryByLine.get(line);
+    if (existingEntry) {
+      existingEntry.segment = segment;
+      existingEntry.index = index;
+      continue;
+    }
+    const { key } = line;
     const entry = { segment, index };
+    entryByLine.set(line, entry);
     [getPairKey(segment.lines, index), ...getAffixes(key, getAffixLength(key.length))].forEach((indexKey) => {
-      const entries = lineIndex.get(indexKey);
+      const entries = entriesByKey.get(indexKey);
       if (entries) entries.push(entry);
-      else lineIndex.set(indexKey, [entry]);
+      else entriesByKey.set(indexKey, [entry]);
     });
   }
 }
 
 /** Returns the `{segment, index}` of lines that, when added, resembled `lines[index]`. */
-export function findSimilarLines(lineIndex, lines, index) {
-  const getEntries = (indexKey) => lineIndex.get(indexKey) ?? [];
+export function findSimilarLines({ entriesByKey }, lines, index) {
+  const getEntries = (indexKey) => entriesByKey.get(indexKey) ?? [];
   const { key } = lines[index];
   // The other reading may have a character more or less, and so another affix length.
   const affixLengths = new Set([getAffixLength(key.length - 1), getAffixLength(key.length + 1)]);

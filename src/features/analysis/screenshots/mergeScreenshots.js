@@ -1,7 +1,7 @@
 import { alignLines } from './alignLines';
 import { createComparisonKey } from './compareLines';
 import { groupConsecutive } from './geometry';
-import { findSimilarLines, indexLines } from './lineIndex';
+import { createLineIndex, findSimilarLines, indexLines } from './lineIndex';
 
 // The first lines of a screenshot can be clipped or left over from the header.
 const LEADING_LINE_COUNT = 4;
@@ -59,7 +59,7 @@ function joinMessages(lines) {
  */
 export function mergeScreenshots(messageLists) {
   const segments = new Set(messageLists.map(createSegment));
-  const lineIndex = new Map();
+  const lineIndex = createLineIndex();
   segments.forEach((segment) => indexLines(lineIndex, segment, 0));
 
   // The strongest overlaps are merged first, so that a repeated sentence cannot override them.

@@ -7,6 +7,8 @@ const TICKS = String.raw`(?: ?[✓✔√/\\@&»«©®~|vwyji]){1,4}`;
 const TRAILING_TIME_PATTERN = new RegExp(String.raw`(?:^|[\s?!)…]|\D[.,])(${TIME}(${TICKS})?)$`, 'i');
 const MAX_TRAILING_TIME_LENGTH = 24;
 const NUMERIC_METADATA_PATTERN = /\d[:./-]\d\d|^\d{1,2} ?[mh]\b|\d ?min|\d ?[ap]m/i;
+// OCR reads a padlock or a clock before a relative time as one letter, as in "a 6 min".
+const ICON_AND_MINUTES_PATTERN = /^[a-z] \d{1,2} ?min\b/i;
 const NUMBER_PATTERN = /^\d|^[ap]m|^[a-z]{1,2}\d+min/;
 
 /**
@@ -33,7 +35,7 @@ export function isMetadataText(text, words) {
   // Prepositions and misread icons may follow, but "at 5:30" and "ok 9:41" are messages.
   const isFiller = (word) => word.length <= 2 || TIME_PREPOSITIONS.has(word);
   return (
-    isMetadataWord(words[0]) &&
+    (isMetadataWord(words[0]) || ICON_AND_MINUTES_PATTERN.test(text)) &&
     words.every((word) => isMetadataWord(word) || isFiller(word)) &&
     (words.some((word) => METADATA_WORDS.has(word)) || NUMERIC_METADATA_PATTERN.test(text))
   );

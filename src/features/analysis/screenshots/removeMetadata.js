@@ -9,8 +9,8 @@ const MAX_CAPTION_LENGTH = 24;
 const MAX_TIMESTAMP_PITCH = 1.8;
 const MAX_WORD_GAP = 2;
 
-/** OCR reads ticks and padlocks as a capital letter or a symbol. */
-const hasTrailingIcon = (line) => !line.trailingTime && /\d.* [A-Z@&©]$/.test(line.text);
+/** OCR reads ticks and padlocks as a capital letter, a "v" or a symbol. */
+const hasTrailingIcon = (line) => !line.trailingTime && /\d.* [A-Zv@&©]$/.test(line.text);
 
 /** Misread timestamps and captions. No app shows a message this small. Names are needed by a later step. */
 const isCaption = (line, layout) =>
