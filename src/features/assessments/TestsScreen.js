@@ -3,6 +3,7 @@ import { LoadError, RowsSkeleton } from '../../components/LoadStates';
 import { PremiumPreview } from '../../components/PremiumPreview';
 import { Screen } from '../../components/Screen';
 import { useIsPremium } from '../../components/usePremium';
+import { useSummariesUntil } from '../../components/useSummariesUntil';
 import { useCore } from '../../core/CoreContext';
 import { useFormatters } from '../../core/i18n/useFormatters';
 import { Icon } from '../../ui/Icon';
@@ -12,7 +13,6 @@ import { Tag } from '../../ui/Tag';
 import { AreaRow } from './AreaRow';
 import { AREA_NAMES, AREAS, QUESTION_COUNT } from './areas';
 import { findOrCreateAttempt, getAreaStatus, getResumeIndex } from './attempts';
-import { useAttemptSummaries } from './useAttemptSummaries';
 import { useTestAction } from './useTestAction';
 
 const hasResultInEveryArea = (summaries) =>
@@ -24,7 +24,7 @@ export function TestsScreen({ navigation }) {
   const { formatDay } = useFormatters();
   const isPremium = useIsPremium();
   const runTestAction = useTestAction();
-  const { summaries, status, isComplete, retry } = useAttemptSummaries(hasResultInEveryArea);
+  const { summaries, status, isSettled, retry } = useSummariesUntil('attempts', hasResultInEveryArea);
 
   const openTest = (area) =>
     runTestAction(async () =>
@@ -48,7 +48,7 @@ export function TestsScreen({ navigation }) {
         onPress: () => navigation.navigate('TestResult', { attemptId: lastResult.id }),
       };
     }
-    if (isPremium) return { subtitle: t(isComplete ? 'assessments.notTaken' : 'common.loading') };
+    if (isPremium) return { subtitle: t(isSettled ? 'assessments.notTaken' : 'common.loading') };
     return {
       subtitle: t(`assessments.topics.${area}`),
       trailing: <Icon name="lock" size={20} color="textSecondary" />,

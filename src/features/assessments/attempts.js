@@ -1,4 +1,5 @@
 import { listResults } from '../../core/assessments/results';
+import { readSummariesUntil } from '../../core/records/readSummariesUntil';
 import { QUESTION_COUNT } from './areas';
 import { drawQuestions } from './drawQuestions';
 import { scoreAttempt } from './scoring';
@@ -11,11 +12,11 @@ export const selectArea = (summaries, area) => summaries.filter((summary) => sum
  */
 export function getAreaStatus(summaries, area) {
   const areaSummaries = selectArea(summaries, area);
-  const newestAttempt = areaSummaries.find(({ state }) => state !== 'abandoned');
-  return {
-    openAttempt: newestAttempt?.state === 'in_progress' ? newestAttempt : undefined,
-    lastResult: listResults(areaSummaries)[0],
-  };
+  const results = listResults(areaSummaries);
+  // A result has the start date of its run, which remains if the process dies before deleting it.
+  const isOpen = ({ state, date }) =>
+    state === 'in_progress' && results.every((result) => result.date < date);
+  return { openAttempt: areaSummaries.find(isOpen), lastResult: results[0] };
 }
 
 /** Returns the index of the question at which a run with `answerCount` answers resumes. */
@@ -47,9 +48,23 @@ export function updateOpenAttempt(records, attemptId, getChanges) {
   );
 }
 
+/**
+ * Stores the result of `run` as the record `resultId`, and then deletes `run`. The last write wins for a
+ * record, so under the id of `run` an answer from an offline device could replace the result.
+ */
+export async function saveResult(records, run, answers, resultId) {
+  await records.save('attempts', {
+    ...completeAttempt(run, answers, new Date()),
+    id: resultId,
+    runId: run.id,
+  });
+  await records.remove('attempts', run.id);
+}
+
 /** Returns the id of the open attempt of `area`, after creating one if there is none. */
 export async function findOrCreateAttempt(records, area) {
-  const summaries = selectArea(await records.listSummaries('attempts'), area);
+  const hasAttempt = (summaries) => summaries.some((summary) => summary.area === area);
+  const summaries = selectArea(await readSummariesUntil(records, 'attempts', hasAttempt), area);
   const { openAttempt } = getAreaStatus(summaries, area);
   if (openAttempt) return openAttempt.id;
   const previousIds = summaries.slice(0, 1).map(({ id }) => id);

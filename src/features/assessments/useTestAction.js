@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useExclusiveAction } from '../../components/useExclusiveAction';
 import { useRequirePremium } from '../../components/usePremium';
 import { useStorageAction } from '../../components/useStorageAction';
 
@@ -9,12 +9,10 @@ import { useStorageAction } from '../../components/useStorageAction';
 export function useTestAction() {
   const requirePremium = useRequirePremium();
   const runStorageAction = useStorageAction();
-  const isPendingRef = useRef(false);
+  const runExclusively = useExclusiveAction();
 
-  return async function runTestAction(action) {
-    if (isPendingRef.current) return;
-    isPendingRef.current = true;
-    if (await requirePremium('tests')) await runStorageAction(action);
-    isPendingRef.current = false;
-  };
+  return (action) =>
+    runExclusively(async () => {
+      if (await requirePremium('tests')) await runStorageAction(action);
+    });
 }

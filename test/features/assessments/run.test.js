@@ -1,13 +1,14 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createOpenAttempt } from '../../../dev/samples/attempts';
-import * as repositoryModule from '../../../src/core/records/createRecordRepository';
 import { completeAttempt } from '../../../src/features/assessments/attempts';
+import { receiveRemoteRecords } from '../../support/receiveRemoteRecords';
 import { pressControl, t } from '../../support/renderApp';
 import { emitSliderEvent, openArea, readStoredAttempts, renderTests, selectAnswer } from './support';
 
+jest.useFakeTimers();
+
 const AREA = 'reasoning';
 const findPosition = (number) => screen.findByText(`${number} of 20`);
-const createRepositorySpy = jest.spyOn(repositoryModule, 'createRecordRepository');
 
 async function openRun(answerCount) {
   const { services } = await renderTests([createOpenAttempt(AREA, answerCount)]);
@@ -16,12 +17,8 @@ async function openRun(answerCount) {
   return services;
 }
 
-/** Stores `getRemoteAttempt(localAttempt)` in the app's repository, as sync does. */
-async function receiveRemoteAttempt(services, getRemoteAttempt) {
-  const records = createRepositorySpy.mock.results.at(-1).value;
-  const [attempt] = readStoredAttempts(services);
-  const updatedAt = new Date(Date.now() + 60_000).toISOString();
-  await act(() => records.replication.applyRemote('attempts', [{ ...getRemoteAttempt(attempt), updatedAt }]));
+function receiveRemoteAttempt(services, getRemoteAttempt) {
+  return receiveRemoteRecords('attempts', readStoredAttempts(services).map(getRemoteAttempt));
 }
 
 test('a question starts unanswered, with Next disabled', async () => {
@@ -91,9 +88,30 @@ test('the last answer leads to a stored result', async () => {
   expect(screen.getByLabelText(t('assessments.scoreLabel', { score: total }))).toBeOnTheScreen();
 });
 
+test('a double tap on the last button stores one result', async () => {
+  const services = await openRun(19);
+  await selectAnswer(5);
+  const button = screen.getByRole('button', { name: t('assessments.run.finish') });
+  await act(async () => [button, button].forEach((element) => fireEvent.press(element)));
+  expect(readStoredAttempts(services)).toMatchObject([{ state: 'completed' }]);
+});
+
+test('a later answer from a device that was offline does not replace the result', async () => {
+  const services = await openRun(19);
+  const [run] = readStoredAttempts(services);
+  await selectAnswer(5);
+  await pressControl(t('assessments.run.finish'));
+  await receiveRemoteRecords('attempts', [{ ...run, answers: [1] }]);
+  expect(readStoredAttempts(services)).toMatchObject([{ state: 'completed' }]);
+});
+
 test('shows the result when another device completes the open attempt', async () => {
   const services = await openRun(3);
-  await receiveRemoteAttempt(services, (attempt) => completeAttempt(attempt, Array(20).fill(4), new Date()));
+  const [run] = readStoredAttempts(services);
+  await receiveRemoteRecords('attempts', [{ id: run.id, deleted: true }]);
+  await receiveRemoteRecords('attempts', [
+    { ...completeAttempt(run, Array(20).fill(4), new Date()), id: 'result', runId: run.id },
+  ]);
   expect(await screen.findByLabelText('50 out of 100')).toBeOnTheScreen();
 });
 

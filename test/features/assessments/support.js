@@ -18,5 +18,6 @@ export async function emitSliderEvent(eventName, value) {
 export function readStoredAttempts({ storage }) {
   return [...storage.entries]
     .filter(([key]) => key.startsWith('record:attempts:'))
-    .map(([, json]) => JSON.parse(json));
+    .map(([, json]) => JSON.parse(json))
+    .filter((record) => !record.deleted);
 }

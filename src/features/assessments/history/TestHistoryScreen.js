@@ -1,7 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceSheet } from '../../../components/ChoiceSheet';
 import { ListScreen } from '../../../components/ListScreen';
+import { useSummaryList } from '../../../components/useSummariesUntil';
 import { listResults } from '../../../core/assessments/results';
 import { useFormatters } from '../../../core/i18n/useFormatters';
 import { EmptyState } from '../../../ui/EmptyState';
@@ -10,7 +11,6 @@ import { Row, RowGroup } from '../../../ui/Row';
 import { AreaRow } from '../AreaRow';
 import { AREA_NAMES, AREAS } from '../areas';
 import { selectArea } from '../attempts';
-import { useAttemptSummaries } from '../useAttemptSummaries';
 import { TrendCard } from './TrendCard';
 
 const ALL_AREAS = 'all';
@@ -27,13 +27,12 @@ export function TestHistoryScreen({ navigation, route }) {
   const { formatDayAndTime } = useFormatters();
   const selectedArea = route.params?.area ?? ALL_AREAS;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  // A page may hold no attempt of the selected area, so a filter needs every summary.
-  const source = useAttemptSummaries(() => selectedArea === ALL_AREAS);
-  const { summaries } = source;
-  const items = useMemo(
-    () => (selectedArea === ALL_AREAS ? summaries : selectArea(summaries, selectedArea)),
-    [summaries, selectedArea],
+  const isListed = useCallback(
+    ({ area }) => selectedArea === ALL_AREAS || area === selectedArea,
+    [selectedArea],
   );
+  const source = useSummaryList('attempts', isListed);
+  const { summaries, items } = source;
   const trendResults = useMemo(() => findTrendResults(items), [items]);
   const options = [
     { value: ALL_AREAS, icon: 'tests', title: t('assessments.history.allAreas') },
@@ -86,7 +85,7 @@ export function TestHistoryScreen({ navigation, route }) {
         header={header}
         renderRow={renderRow}
         empty={
-          source.isComplete && (
+          source.isSettled && (
             <EmptyState
               icon="tests"
               title={t('assessments.history.emptyTitle')}

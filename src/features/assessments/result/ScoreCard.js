@@ -1,4 +1,6 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSummariesUntil } from '../../../components/useSummariesUntil';
 import { findPreviousResult } from '../../../core/assessments/results';
 import { useFormatters } from '../../../core/i18n/useFormatters';
 import { Card, Divider } from '../../../ui/Card';
@@ -7,14 +9,15 @@ import { Column, FILL, Inline } from '../../../ui/Stack';
 import { Tag } from '../../../ui/Tag';
 import { Text } from '../../../ui/Text';
 import { AREAS } from '../areas';
-import { useAttemptSummaries } from '../useAttemptSummaries';
 
 function ChangeTag({ attempt }) {
   const { t } = useTranslation();
   const { formatChange } = useFormatters();
-  const { summaries } = useAttemptSummaries((loadedSummaries) =>
-    findPreviousResult(loadedSummaries, attempt),
+  const hasPreviousResult = useCallback(
+    (summaries) => Boolean(findPreviousResult(summaries, attempt)),
+    [attempt],
   );
+  const { summaries } = useSummariesUntil('attempts', hasPreviousResult);
   const previousResult = findPreviousResult(summaries, attempt);
   if (!previousResult) return null;
 

@@ -24,9 +24,10 @@ export function TestResultScreen({ navigation, route }) {
 
   const continueTest = () => runTestAction(() => navigation.replace('TestRun', { attemptId }));
   const retakeTest = (area) =>
-    runTestAction(async () =>
-      navigation.replace('TestRun', { attemptId: await findOrCreateAttempt(records, area) }),
-    );
+    runTestAction(async () => {
+      const openAttemptId = await findOrCreateAttempt(records, area);
+      if (navigation.isFocused()) navigation.replace('TestRun', { attemptId: openAttemptId });
+    });
 
   function renderFooter({ state, area, recommendedToolKinds }) {
     if (state === 'in_progress') return <Button label={t('common.continue')} onPress={continueTest} />;

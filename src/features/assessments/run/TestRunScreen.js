@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecordStateScreen } from '../../../components/LoadStates';
 import { Screen } from '../../../components/Screen';
@@ -9,18 +10,36 @@ import { UnfinishedNotice } from '../UnfinishedNotice';
 import { useTestAction } from '../useTestAction';
 import { Questionnaire } from './Questionnaire';
 
+/** Returns the result of the run `attemptId` once this device or another has completed it, or null. */
+function useRunResult(attemptId) {
+  const { records } = useCore();
+  const [result, setResult] = useState(null);
+  useEffect(
+    () =>
+      records.subscribe((event) => {
+        const savedResult = event.records.find(({ runId }) => runId === attemptId);
+        if (savedResult) setResult(savedResult);
+      }),
+    [records, attemptId],
+  );
+  return result;
+}
+
 export function TestRunScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { records } = useCore();
   const { attemptId } = route.params;
-  const { record: attempt, status, retry } = useRecord('attempts', attemptId);
+  const { record: run, status, retry } = useRecord('attempts', attemptId);
+  const result = useRunResult(attemptId);
+  const isFocused = useIsFocused();
   const runTestAction = useTestAction();
+  // The result stands in for its deleted run during the transition.
+  const attempt = run ?? result;
 
-  // Follows the record rather than the last button, because another device can complete the attempt too.
-  const isCompleted = attempt?.state === 'completed';
+  // `replace` acts on the focused screen, whichever screen calls it.
   useEffect(() => {
-    if (isCompleted) navigation.replace('TestResult', { attemptId, isNew: true });
-  }, [navigation, attemptId, isCompleted]);
+    if (result && isFocused) navigation.replace('TestResult', { attemptId: result.id, isNew: true });
+  }, [navigation, result, isFocused]);
 
   // The new attempt is saved first, so a failed write leaves the current one open.
   async function restartAttempt() {

@@ -1,7 +1,9 @@
 import { useState } from 'react';
+import { useExclusiveAction } from '../../../components/useExclusiveAction';
 import { useStorageAction } from '../../../components/useStorageAction';
 import { useCore } from '../../../core/CoreContext';
-import { completeAttempt, updateOpenAttempt } from '../attempts';
+import { createRecordId } from '../../../core/records/createRecordRepository';
+import { saveResult, updateOpenAttempt } from '../attempts';
 
 /** Local answers win, and answers that sync added beyond them are kept. */
 const mergeAnswers = (localAnswers, attempt) => [
@@ -13,20 +15,21 @@ const mergeAnswers = (localAnswers, attempt) => [
 export function useAnswers(attempt) {
   const { records } = useCore();
   const runStorageAction = useStorageAction();
+  const runExclusively = useExclusiveAction();
+  const [resultId] = useState(createRecordId);
   const [localAnswers, setLocalAnswers] = useState([]);
   const answers = mergeAnswers(localAnswers, attempt);
-  const saveChanges = (getChanges) =>
-    runStorageAction(() => updateOpenAttempt(records, attempt.id, getChanges));
 
   function setAnswer(questionIndex, answer) {
     const nextAnswers = [...answers];
     nextAnswers[questionIndex] = answer;
     setLocalAnswers(nextAnswers);
-    saveChanges((storedAttempt) => ({ answers: mergeAnswers(nextAnswers, storedAttempt) }));
+    const getChanges = (storedAttempt) => ({ answers: mergeAnswers(nextAnswers, storedAttempt) });
+    runStorageAction(() => updateOpenAttempt(records, attempt.id, getChanges));
   }
 
   const submitAnswers = () =>
-    saveChanges((storedAttempt) => completeAttempt(storedAttempt, answers, new Date()));
+    runExclusively(() => runStorageAction(() => saveResult(records, attempt, answers, resultId)));
 
   return { answers, setAnswer, submitAnswers };
 }
