@@ -1,5 +1,5 @@
 const { expect, test } = require('./support/fixtures');
-const { openTool } = require('./support/tools');
+const { openTool, rateIntensity } = require('./support/tools');
 
 const CLOCK_START = new Date('2027-03-10T12:00:00Z');
 const SETUP_DURATION_MS = 10 * 60 * 1000;
@@ -56,4 +56,16 @@ test.describe('14 hours ahead of UTC', () => {
     await app.reload({ initialUrl: `evensay://review/${sessions[0].id}` });
     await expect(question).toBeVisible();
   });
+});
+
+test('a tap rates exactly 50 where the unrated slider rests, also after Clear', async ({ app, page }) => {
+  await app.launch();
+  await openTool(app, 'breathing');
+  const slider = page.getByRole('slider', { name: app.t('tools.intensity.question') });
+  for (const value of [50, 0, 100, 50]) {
+    await expect(slider).toHaveAttribute('aria-valuetext', app.t('tools.intensity.unrated'));
+    await rateIntensity(app, value);
+    await expect(slider).toHaveAttribute('aria-valuetext', app.t('tools.intensity.value', { value }));
+    await app.getButton('tools.intensity.clear').click();
+  }
 });

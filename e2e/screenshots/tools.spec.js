@@ -51,6 +51,33 @@ test('breathing', async ({ app, page }) => {
   await app.capture('tools-breathing-result');
 });
 
+test('full storage', async ({ app }) => {
+  await app.launch();
+  await openTool(app, 'breathing');
+  await app.getButton('tools.start').click();
+  await app.getButton('tools.run.pause').click();
+  await app.runInApp(({ storage }) => {
+    const { multiSet } = storage;
+    const isRecordEntry = ([key]) => key.startsWith('record:');
+    storage.multiSet = (entries) =>
+      entries.some(isRecordEntry) ? Promise.reject(new Error('Disk full')) : multiSet(entries);
+  });
+  await app.getButton('tools.finish').click();
+  await app.capture('tools-breathing-save-failed');
+});
+
+test('unreadable storage', async ({ app }) => {
+  await app.launch({ records: { sessions: [THOUGHT_RECORD] } });
+  await app.runInApp(({ storage }) => {
+    storage.multiGet = () => Promise.reject(new Error('Read failed'));
+  });
+  await app.openTab('tools');
+  await app.getButton('common.retry').scrollIntoViewIfNeeded();
+  await app.capture('tools-tab-error');
+  await app.getButton('tools.progress.title').click();
+  await app.capture('tools-progress-error');
+});
+
 test('timed practice', async ({ app }) => {
   await app.launch({ beforeRender: denyNotifications });
   await openTool(app, 'timed');
@@ -58,6 +85,7 @@ test('timed practice', async ({ app }) => {
   await app.getButton('tools.start').click();
   await app.capture('tools-timed-denied');
   await app.getButton('common.close').click();
+  await getRow(app, 'tools.timed.practices.grounding.title').scrollIntoViewIfNeeded();
   await app.capture('tools-tab-running');
   await app.runInApp((services) => services.notifications.setPermission('granted'));
   await getRow(app, 'tools.timed.practices.grounding.title').click();
@@ -99,6 +127,8 @@ test('reality test', async ({ app }) => {
   await app.getButton('common.save').click();
   await app.capture('tools-reality-denied');
   await app.getButton('tools.realityTest.review').click();
+  await app.getButton('common.save').click();
+  await app.capture('tools-reality-review-required');
   await chooseOption(app, 'tools.realityTest.results.partly');
   await fillField(app, 'tools.realityTest.outcome', REALITY_TEST.outcome);
   await app.capture('tools-reality-review');

@@ -12,7 +12,25 @@ import { MIN_TARGET_SIZE, SPACING } from '../../ui/tokens';
 const MAXIMUM = 100;
 const STEP = 5;
 const UNRATED_POSITION = 50;
+const THUMB_SIZE = 28;
+const UNRATED_THUMB_SIZE = 36;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** An outline over the transparent thumb, where iOS lets a drag begin. */
+function UnratedThumb() {
+  const { colors } = useTheme();
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.unratedOverlay]}>
+      <View
+        style={[styles.unratedThumb, { borderColor: colors.textSecondary, backgroundColor: colors.card }]}
+      >
+        <Text weight="bold" color="textSecondary" maxFontSizeMultiplier={1}>
+          ?
+        </Text>
+      </View>
+    </View>
+  );
+}
 
 /**
  * A rating from 0 to 100, or null while unrated. `onChange` runs when a drag ends; during the drag only
@@ -58,7 +76,8 @@ export function IntensitySlider({ value, previousValue = null, onChange }) {
       </Inline>
       <View
         accessible
-        role="slider"
+        // iOS gives the adjustable trait to this role only, not to `role="slider"`.
+        accessibilityRole="adjustable"
         aria-label={t('tools.intensity.question')}
         aria-valuemin={0}
         aria-valuemax={MAXIMUM}
@@ -70,17 +89,19 @@ export function IntensitySlider({ value, previousValue = null, onChange }) {
         <View aria-hidden>
           <Slider
             testID="intensity-slider"
-            value={value ?? UNRATED_POSITION}
+            value={shownValue ?? UNRATED_POSITION}
             maximumValue={MAXIMUM}
             step={STEP}
             tapToSeek
             minimumTrackTintColor={isRated ? colors.primary : colors.divider}
             maximumTrackTintColor={colors.divider}
-            thumbTintColor={isRated ? colors.primary : colors.textSecondary}
+            thumbSize={THUMB_SIZE}
+            thumbTintColor={isRated ? colors.primary : 'transparent'}
             onValueChange={setDraggedValue}
             onSlidingComplete={commitValue}
             style={styles.slider}
           />
+          {!isRated && <UnratedThumb />}
         </View>
       </View>
       <Inline justify="space-between">
@@ -103,4 +124,14 @@ const styles = StyleSheet.create({
   reading: { minHeight: MIN_TARGET_SIZE, marginVertical: -SPACING.xs },
   clear: { marginRight: -SPACING.lg },
   slider: { height: MIN_TARGET_SIZE },
+  unratedOverlay: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  unratedThumb: {
+    width: UNRATED_THUMB_SIZE,
+    height: UNRATED_THUMB_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderRadius: UNRATED_THUMB_SIZE / 2,
+  },
 });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
+import { useExclusiveAction } from '../../components/useExclusiveAction';
 import { Button } from '../../ui/Button';
 import { Footnote } from '../../ui/Footnote';
 import { Intro } from '../../ui/Intro';
@@ -16,8 +17,10 @@ export function ToolScreen({ kind, ...screenProps }) {
 export function ToolSetup({ kind, title, message, caution, onStart, children }) {
   const { t } = useTranslation();
   const [intensity, setIntensity] = useState(null);
+  const runExclusively = useExclusiveAction();
+  const startTool = () => runExclusively(() => onStart(intensity));
   return (
-    <ToolScreen kind={kind} footer={<Button label={t('tools.start')} onPress={() => onStart(intensity)} />}>
+    <ToolScreen kind={kind} footer={<Button label={t('tools.start')} onPress={startTool} />}>
       <Intro title={title} message={message} />
       {children}
       <IntensitySlider value={intensity} onChange={setIntensity} />

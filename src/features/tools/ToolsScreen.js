@@ -1,25 +1,40 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { LoadError } from '../../components/LoadStates';
 import { PremiumPreview } from '../../components/PremiumPreview';
 import { Screen } from '../../components/Screen';
 import { TOOL_KINDS } from '../../components/toolKinds';
-import { useCore } from '../../core/CoreContext';
+import { useSummariesUntil } from '../../components/useSummariesUntil';
 import { useDraft } from '../../core/drafts/useDraft';
-import { useSummaries } from '../../core/records/useSummaries';
 import { getSessionState } from '../../core/reminders/reviewDates';
 import { Intro } from '../../ui/Intro';
 import { Row, RowGroup } from '../../ui/Row';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { getNewDraftKey } from './draftKeys';
 import { TimedRunRow } from './home/TimedRunRow';
-import { useSessionMaintenance } from './home/useSessionMaintenance';
+import { useReminderRefresh } from './home/useReminderRefresh';
 import { SessionRow } from './session/SessionRow';
 import { useToday } from './useToday';
 
-const MAX_OPEN_ROW_COUNT = 10;
-const RECENT_ROW_COUNT = 3;
+const SECTIONS_BY_STATE = {
+  pending_review: { name: 'pending', maxRowCount: 10 },
+  active: { name: 'open', maxRowCount: 10 },
+};
+const RECENT_SECTION = { name: 'recent', maxRowCount: 3 };
+
+// A due review can be of any age, so older months follow the newest ones until none is left.
+const isSufficient = () => false;
+
+/** Returns the summaries of each section, in one pass. */
+function selectSections(summaries, todayKey) {
+  const sections = { pending: [], open: [], recent: [] };
+  for (const summary of summaries) {
+    const { name, maxRowCount } = SECTIONS_BY_STATE[getSessionState(summary, todayKey)] ?? RECENT_SECTION;
+    if (sections[name].length < maxRowCount) sections[name].push(summary);
+  }
+  return sections;
+}
 
 function ToolRow({ kind, navigation }) {
   const { t } = useTranslation();
@@ -57,15 +72,10 @@ function TimedRunStatus() {
 
 export function ToolsScreen({ navigation }) {
   const { t } = useTranslation();
-  const { records } = useCore();
   const todayKey = useToday();
-  // The newest months show first. The rest follow, because a due review can be of any age.
-  const isLoaded = useStore(records.getSummaryStore('sessions'), (state) => state.isLoaded);
-  const { summaries, status, retry } = useSummaries('sessions', isLoaded ? Infinity : 1);
-  useSessionMaintenance(isLoaded);
-
-  const selectByState = (states, maxCount) =>
-    summaries.filter((summary) => states.includes(getSessionState(summary, todayKey))).slice(0, maxCount);
+  const { summaries, isSettled, status, retry } = useSummariesUntil('sessions', isSufficient);
+  const sections = useMemo(() => selectSections(summaries, todayKey), [summaries, todayKey]);
+  useReminderRefresh(isSettled);
   const openProgress = () => navigation.navigate('Progress');
 
   return (
@@ -78,7 +88,7 @@ export function ToolsScreen({ navigation }) {
       <SessionSection
         title={t('tools.home.pending')}
         routeName="RealityReview"
-        summaries={selectByState(['pending_review'], MAX_OPEN_ROW_COUNT)}
+        summaries={sections.pending}
         todayKey={todayKey}
       />
       <PremiumPreview
@@ -91,15 +101,11 @@ export function ToolsScreen({ navigation }) {
           <ToolRow key={kind} kind={kind} navigation={navigation} />
         ))}
       </RowGroup>
-      <SessionSection
-        title={t('tools.home.open')}
-        summaries={selectByState(['active'], MAX_OPEN_ROW_COUNT)}
-        todayKey={todayKey}
-      />
+      <SessionSection title={t('tools.home.open')} summaries={sections.open} todayKey={todayKey} />
       <SessionSection
         title={t('tools.home.recent')}
         action={{ label: t('common.seeAll'), onPress: openProgress }}
-        summaries={selectByState(['done', 'reviewed'], RECENT_ROW_COUNT)}
+        summaries={sections.recent}
         todayKey={todayKey}
       />
       {status === 'error' && <LoadError onRetry={retry} />}

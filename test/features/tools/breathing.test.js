@@ -1,8 +1,8 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { App } from '../../../src/App';
 import { createTestServices } from '../../support/createTestServices';
-import { openTab, pressControl, t } from '../../support/renderApp';
+import { openTab, pressControl, renderApp, t } from '../../support/renderApp';
 import {
   adjustIntensity,
   advanceClock,
@@ -28,7 +28,7 @@ test('four cycles are saved with the ratings before and after', async () => {
   await rateIntensity(80);
   await pressControl(t('tools.start'));
   await advanceClock(76);
-  await screen.findByRole('slider');
+  await screen.findByRole('adjustable');
   await rateIntensity(0);
   expect(readSessions(services)).toMatchObject([
     { kind: 'breathing', state: 'done', durationSec: 76, intensityBefore: 80, intensityAfter: 0 },
@@ -80,14 +80,13 @@ test('closing the screen saves the real duration', async () => {
   expect(readSessions(services)).toMatchObject([{ durationSec: 21, payload: { completedCycleCount: 1 } }]);
 });
 
-test('a run that process death interrupted is saved with its real duration', async () => {
+test('a run that process death interrupted is saved at the next launch', async () => {
   const services = await startTool('breathing');
   await advanceClock(9);
   await advanceClock(0.5);
   await killApp(services);
   await advanceClock(600);
-  await renderTools({ services });
-  await screen.findByText(t('tools.home.recent'));
+  await renderApp({ services });
   expect(readSessions(services)).toMatchObject([{ durationSec: 9 }]);
 });
 
@@ -117,8 +116,17 @@ test.each([
 test('a screen reader can rate the intensity, which starts unrated', async () => {
   await renderTools();
   await openTool('breathing');
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: t('tools.intensity.unrated') });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: t('tools.intensity.unrated') });
   await adjustIntensity('increment');
   await adjustIntensity('decrement');
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 45 });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 45 });
+});
+
+test('a double tap on Start begins one session', async () => {
+  const services = await renderTools();
+  await openTool('breathing');
+  const button = screen.getByRole('button', { name: t('tools.start') });
+  await act(async () => [button, button].forEach((element) => fireEvent.press(element)));
+  await advanceClock(76);
+  expect(readSessions(services)).toMatchObject([{ durationSec: 76 }]);
 });

@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { createSampleRealityTest } from '../../../dev/samples/sessions';
+import { createDeferred } from '../../support/createDeferred';
 import { createTestServices } from '../../support/createTestServices';
+import { receiveRemoteRecords } from '../../support/receiveRemoteRecords';
 import { enterText, pressControl, renderApp, t } from '../../support/renderApp';
 import {
   advanceClock,
@@ -126,4 +128,34 @@ test('the reminder of a missing test says that it is gone', async () => {
   services.notifications.setInitialUrl('evensay://review/unknown');
   await renderApp({ services });
   expect(await screen.findByText(t('common.missingTitle'))).toBeOnTheScreen();
+});
+
+test('an open edit does not replace a review from another device', async () => {
+  const services = await renderTools(createOptions(3));
+  await pressRow('Review on');
+  await pressControl(t('tools.edit'));
+  await enterText(t('tools.realityTest.belief'), 'Nobody cares');
+  const [session] = readSessions(services);
+  // A slow read delays the removal of the obsolete draft until the form has closed.
+  const { multiGet } = services.storage;
+  const barrier = createDeferred();
+  services.storage.multiGet = jest
+    .fn((keys) => barrier.promise.then(() => multiGet(keys)))
+    .mockImplementationOnce(multiGet);
+  await receiveRemoteRecords('sessions', [{ ...session, state: 'reviewed', outcome: 'Two friends called' }]);
+  await act(async () => barrier.resolve());
+  expect(readSessions(services)).toMatchObject([{ state: 'reviewed', outcome: 'Two friends called' }]);
+});
+
+test('closing the form during its save stays on the Tools tab', async () => {
+  const services = await startTool('reality_test');
+  await fillForm();
+  const { multiSet } = services.storage;
+  const barrier = createDeferred();
+  services.storage.multiSet = (entries) => barrier.promise.then(() => multiSet(entries));
+  await pressControl(t('common.save'));
+  await pressControl(t('common.close'));
+  await act(async () => barrier.resolve());
+  await advanceClock(1);
+  expect(screen.getByRole('tab', { name: t('tabs.tools') })).toBeOnTheScreen();
 });

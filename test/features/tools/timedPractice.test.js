@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { createTestServices } from '../../support/createTestServices';
-import { pressControl, renderApp, t } from '../../support/renderApp';
+import { openTab, pressControl, renderApp, t } from '../../support/renderApp';
 import {
   advanceClock,
   installFakeClock,
   killApp,
+  openTool,
   readSessions,
   renderTools,
   setAppState,
@@ -57,14 +58,41 @@ test('its notification opens the saved result from a cold start', async () => {
   expect(readSessions(services)).toMatchObject([{ kind: 'timed', durationSec: 300 }]);
 });
 
-test('the Tools tab saves a run that ended long ago', async () => {
+test('a run that ends while another tab is open is saved', async () => {
+  const services = await startTool('timed');
+  await pressControl(t('common.close'));
+  await openTab('settings');
+  await advanceClock(299);
+  expect(readSessions(services)).toEqual([]);
+  await advanceClock(1);
+  expect(readSessions(services)).toMatchObject([{ durationSec: 300 }]);
+});
+
+test('a run that ends in the background with its screen closed is saved on return', async () => {
+  const services = await startTool('timed');
+  await pressControl(t('common.close'));
+  await setAppState(services, 'background');
+  skipSeconds(400);
+  await setAppState(services, 'active');
+  expect(readSessions(services)).toMatchObject([{ durationSec: 300 }]);
+});
+
+test('a run that ended after process death is saved at the next launch', async () => {
+  const services = await startTool('timed');
+  await killApp(services);
+  skipSeconds(400);
+  await renderApp({ services });
+  expect(readSessions(services)).toMatchObject([{ durationSec: 300 }]);
+});
+
+test('a run that ended hours ago no longer asks for a rating', async () => {
   const services = await startTool('timed');
   await killApp(services);
   skipSeconds(7200);
   await renderTools({ services });
-  await screen.findByText(t('tools.home.recent'));
-  expect(readSessions(services)).toMatchObject([{ durationSec: 300 }]);
   expect(screen.queryByText(t('tools.timed.ended'))).toBeNull();
+  await openTool('timed');
+  expect(screen.getByRole('button', { name: t('tools.start') })).toBeOnTheScreen();
 });
 
 test('a stopped run is saved with its real duration', async () => {

@@ -1,8 +1,8 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListScreen } from '../../../components/ListScreen';
 import { LoadError, RowsSkeleton } from '../../../components/LoadStates';
-import { useSummaries } from '../../../core/records/useSummaries';
+import { useSummariesUntil, useSummaryList } from '../../../components/useSummariesUntil';
 import { fromLocalDateKey } from '../../../core/utilities/localDate';
 import { EmptyState } from '../../../ui/EmptyState';
 import { SectionTitle } from '../../../ui/SectionTitle';
@@ -12,26 +12,27 @@ import { useToday } from '../useToday';
 import { PeriodOverview } from './PeriodOverview';
 import { getPeriodStart, PERIODS } from './statistics';
 
-/** Follows the session summaries, and loads older months until they reach back to `startDate`. */
-function useSummariesSince(startDate) {
-  const source = useSummaries('sessions', 1);
-  const { summaries, isComplete, status } = source;
-  const isCovered = isComplete || summaries[summaries.length - 1]?.date < startDate.toISOString();
-  const loadMore = useEffectEvent(() => source.loadMore());
-  useEffect(() => {
-    if (status === 'ready' && !isCovered) loadMore();
-  }, [status, isCovered, summaries.length]);
-  return { source, isCovered };
+const includeAll = () => true;
+
+/** Shows the period once its summaries are loaded, since a part of them would give wrong totals. */
+function LoadedPeriod({ periodName, todayKey }) {
+  const startTimestamp = getPeriodStart(periodName, fromLocalDateKey(todayKey)).toISOString();
+  const coversPeriod = useCallback(
+    (summaries) => summaries[summaries.length - 1]?.date < startTimestamp,
+    [startTimestamp],
+  );
+  const { summaries, isSettled, status, retry } = useSummariesUntil('sessions', coversPeriod);
+  if (isSettled) return <PeriodOverview summaries={summaries} periodName={periodName} todayKey={todayKey} />;
+  return status === 'error' ? <LoadError onRetry={retry} /> : <RowsSkeleton />;
 }
 
 export function ProgressScreen({ navigation }) {
   const { t } = useTranslation();
   const todayKey = useToday();
   const [periodName, setPeriodName] = useState('month');
-  const { source, isCovered } = useSummariesSince(getPeriodStart(periodName, fromLocalDateKey(todayKey)));
-  const { summaries, status } = source;
+  const source = useSummaryList('sessions', includeAll);
 
-  const header = summaries.length > 0 && (
+  const header = source.items.length > 0 && (
     <>
       <SegmentedControl
         label={t('tools.progress.period')}
@@ -42,19 +43,22 @@ export function ProgressScreen({ navigation }) {
         value={periodName}
         onChange={setPeriodName}
       />
-      {isCovered && <PeriodOverview summaries={summaries} periodName={periodName} todayKey={todayKey} />}
-      {!isCovered && status === 'ready' && <RowsSkeleton />}
-      {!isCovered && status === 'error' && <LoadError onRetry={source.retry} />}
+      <LoadedPeriod periodName={periodName} todayKey={todayKey} />
       <SectionTitle title={t('tools.progress.sessions')} />
     </>
   );
+  const exportAction = source.items.length > 0 && {
+    icon: 'share',
+    label: t('assessments.history.export'),
+    onPress: () => navigation.navigate('Export'),
+  };
 
   return (
     <ListScreen
       title={t('tools.progress.title')}
-      actions={[{ icon: 'share', label: t('common.share'), onPress: () => navigation.navigate('Export') }]}
+      actions={[exportAction]}
       source={source}
-      items={summaries}
+      items={source.items}
       header={header}
       renderRow={(summary) => <SessionRow summary={summary} todayKey={todayKey} />}
       empty={

@@ -1,14 +1,16 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDuration } from '../../../components/describeSession';
+import { useStorageAction } from '../../../components/useStorageAction';
 import { useCore } from '../../../core/CoreContext';
 import { ChoiceRow, RowGroup } from '../../../ui/Row';
 import { getNewDraftKey } from '../draftKeys';
 import { useRequestReminderPermission } from '../ReminderNotice';
 import { ToolSetup } from '../ToolScreen';
 import { useCreateSession } from '../useCreateSession';
-import { getEndDate, startRun } from './run';
+import { getEndDate, isExpired, startRun } from './run';
 import { RunScreen } from './RunScreen';
+import { saveEndedTimedRun } from './saveRun';
 import { Stepper } from './Stepper';
 import { TimedGuide } from './TimedGuide';
 
@@ -26,12 +28,17 @@ const PRACTICES = [
 /** The run lives in a draft, so it continues after the screen closes and after process death. */
 export function TimedPracticeScreen() {
   const { t } = useTranslation();
-  const { drafts, reminders } = useCore();
+  const core = useCore();
+  const { drafts, reminders } = core;
+  const runStorageAction = useStorageAction();
   const createSession = useCreateSession('timed');
   const requestPermission = useRequestReminderPermission();
   const [practice, setPractice] = useState(PRACTICES[0].name);
   const [minuteCount, setMinuteCount] = useState(DEFAULT_MINUTE_COUNT);
-  const [run, setRun] = useState(() => drafts.get(DRAFT_KEY));
+  const [run, setRun] = useState(() => {
+    const storedRun = drafts.get(DRAFT_KEY);
+    return storedRun && !isExpired(storedRun, Date.now()) ? storedRun : null;
+  });
 
   useEffect(() => {
     if (run) reminders.setTimedEnd(getEndDate(run));
@@ -44,6 +51,8 @@ export function TimedPracticeScreen() {
   }
 
   async function startPractice(intensityBefore) {
+    // The new run replaces the draft of an expired one.
+    if (!(await runStorageAction(() => saveEndedTimedRun(core)))) return;
     const session = await createSession({ intensityBefore, payload: { practice, minuteCount } });
     if (!session) return;
     await requestPermission();

@@ -10,6 +10,7 @@ export const BREATHING_PHASES = [
   { name: 'exhale', startSec: 11, endSec: 19 },
 ];
 export const CYCLE_DURATION_SEC = 19;
+const RATING_WINDOW_MS = 60 * 60 * 1000;
 
 export function startRun(session, totalSec, nowMs) {
   return { id: session.id, session, totalSec, elapsedMs: 0, resumedAtMs: nowMs, isStopped: false };
@@ -33,6 +34,10 @@ export const stopRun = (run, nowMs) => ({ ...pauseRun(run, nowMs), isStopped: tr
 export function getEndDate(run) {
   return isRunning(run) ? new Date(run.resumedAtMs + run.totalSec * 1000 - run.elapsedMs) : null;
 }
+
+/** Returns whether `run` ended by itself more than `RATING_WINDOW_MS` ago, too long for a rating afterwards. */
+export const isExpired = (run, nowMs) =>
+  isRunning(run) && nowMs - getEndDate(run).getTime() > RATING_WINDOW_MS;
 
 export function getBreathingPosition(elapsedSec) {
   const cycleSec = elapsedSec % CYCLE_DURATION_SEC;

@@ -1,10 +1,10 @@
 import { getNewDraftKey } from '../draftKeys';
-import { createRunRecord } from './run';
+import { createRunRecord, getElapsedSec, hasEnded, isExpired } from './run';
 
-/** Stores the record of `run`. An existing one is kept, since it can hold a later rating. */
-export async function saveRun({ records }, run) {
-  const storedRecord = await records.get('sessions', run.id);
-  if (!storedRecord) await records.save('sessions', createRunRecord(run, Date.now()));
+/** Stores the record of `run`, unless its id has a record, which can hold a later rating, or a tombstone. */
+async function saveRun({ records }, run) {
+  const stored = await records.replication.readStored('sessions', [run.id]);
+  if (stored.records.length === 0) await records.save('sessions', createRunRecord(run, Date.now()));
 }
 
 /** Saves `run`, then removes its draft. */
@@ -18,4 +18,11 @@ export async function completeRun(core, run) {
 export async function recoverBreathingRun(core) {
   const checkpoint = core.drafts.get(getNewDraftKey('breathing'));
   if (checkpoint) await completeRun(core, checkpoint);
+}
+
+/** Saves the timed run if it has ended. Its draft stays until it expires, for the rating afterwards. */
+export async function saveEndedTimedRun(core) {
+  const run = core.drafts.get(getNewDraftKey('timed'));
+  if (!run || !hasEnded(run, getElapsedSec(run, Date.now()))) return;
+  await (isExpired(run, Date.now()) ? completeRun(core, run) : saveRun(core, run));
 }

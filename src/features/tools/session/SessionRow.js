@@ -40,11 +40,7 @@ export const SessionRow = memo(function SessionRow({ summary, todayKey, routeNam
       title={summary.preview ?? t(`tools.kinds.${summary.kind}`)}
       titleLineCount={2}
       subtitle={`${formatters.formatDay(summary.date)} · ${status}`}
-      onPress={() =>
-        navigation.navigate(routeName, {
-          sessionId: summary.id,
-        })
-      }
+      onPress={() => navigation.navigate(routeName, { sessionId: summary.id })}
     />
   );
 });

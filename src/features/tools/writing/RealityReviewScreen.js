@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecordStateScreen } from '../../../components/LoadStates';
 import { useCore } from '../../../core/CoreContext';
@@ -16,6 +16,7 @@ import { ToolScreen } from '../ToolScreen';
 import { EditorField, IntensityAfterField } from './EditorField';
 import { QuoteCard } from './QuoteCard';
 import { MAX_TEXT_LENGTHS } from './textRules';
+import { useCloseForm } from './useCloseForm';
 import { useEditor, useEditorValue } from './useEditor';
 
 const RESULTS = ['yes', 'partly', 'no'];
@@ -35,6 +36,8 @@ function ReviewForm({ record }) {
   const { t } = useTranslation();
   const { records } = useCore();
   const navigation = useNavigation();
+  const closeForm = useCloseForm();
+  const scrollRef = useRef(null);
   const editor = useEditor(getReviewDraftKey(record.id), record);
   const result = useEditorValue(editor, ({ payload }) => payload.result);
   const [isValidated, setIsValidated] = useState(false);
@@ -42,10 +45,11 @@ function ReviewForm({ record }) {
 
   async function saveReview() {
     setIsValidated(true);
+    if (!result) scrollRef.current.scrollTo({ y: 0 });
     if (!result || !isWithinLimit(editor.getSession().outcome ?? '', MAX_TEXT_LENGTHS.reality_test)) return;
     const writeReview = (draft) =>
       records.update('sessions', record.id, (stored) => applyReview(stored, draft));
-    if (await editor.save({}, writeReview)) navigation.popTo('Session', params);
+    if (await editor.save({}, writeReview)) closeForm(record.id);
   }
 
   const renderQuote = (name) => (
@@ -55,6 +59,7 @@ function ReviewForm({ record }) {
   return (
     <ToolScreen
       kind="reality_test"
+      scrollRef={scrollRef}
       actions={[
         { icon: 'edit', label: t('tools.edit'), onPress: () => navigation.replace('RealityTest', params) },
       ]}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getSessionState } from '../../../core/reminders/reviewDates';
@@ -11,6 +10,7 @@ import { ToolScreen, ToolSetup } from '../ToolScreen';
 import { PayloadField } from './EditorField';
 import { ReviewDateField } from './ReviewDateField';
 import { hasEveryText, isWithinLimits } from './textRules';
+import { useCloseForm } from './useCloseForm';
 import { useEditorValue } from './useEditor';
 import { WritingTool } from './WritingTool';
 
@@ -21,7 +21,7 @@ function RealityTestSetup({ onStart }) {
 
   function startTest(intensityBefore) {
     const reviewDate = toLocalDateKey(addLocalDays(new Date(), DEFAULT_REVIEW_DELAY_DAY_COUNT));
-    onStart({ intensityBefore, reviewDate, payload: { belief: '', prediction: '', result: null } });
+    return onStart({ intensityBefore, reviewDate, payload: { belief: '', prediction: '', result: null } });
   }
 
   return (
@@ -29,21 +29,20 @@ function RealityTestSetup({ onStart }) {
       kind="reality_test"
       title={t('tools.realityTest.title')}
       message={t('tools.realityTest.message')}
-
       onStart={startTest}
     >
+      <Banner icon="shield" message={t('tools.realityTest.caution')} />
       <Outline
         color="violet"
         titles={['belief', 'prediction', 'review'].map((name) => t(`tools.realityTest.steps.${name}`))}
       />
-      <Banner icon="shield" message={t('tools.realityTest.caution')} />
     </ToolSetup>
   );
 }
 
 function RealityTestForm({ editor }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeForm = useCloseForm();
   const requestPermission = useRequestReminderPermission();
   const [isValidated, setIsValidated] = useState(false);
   const reviewDate = useEditorValue(editor, (session) => session.reviewDate);
@@ -55,7 +54,7 @@ function RealityTestForm({ editor }) {
     const state = getSessionState(session, toLocalDateKey(new Date()));
     if (!(await editor.save({ state }))) return;
     if (state === 'active') await requestPermission();
-    navigation.popTo(state === 'active' ? 'Session' : 'RealityReview', { sessionId: session.id });
+    closeForm(session.id, state === 'active' ? 'Session' : 'RealityReview');
   }
 
   return (

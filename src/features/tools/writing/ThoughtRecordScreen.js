@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -16,6 +15,7 @@ import { ToolScreen, ToolSetup } from '../ToolScreen';
 import { PayloadField } from './EditorField';
 import { QuoteCard } from './QuoteCard';
 import { getLastRating, isStepValid, THOUGHT_RECORD_FIELD_NAMES } from './textRules';
+import { useCloseForm } from './useCloseForm';
 import { useEditorValue } from './useEditor';
 import { WritingTool } from './WritingTool';
 
@@ -27,7 +27,7 @@ function ThoughtRecordSetup({ onStart }) {
   function startRecord(intensityBefore) {
     const texts = Object.fromEntries(THOUGHT_RECORD_FIELD_NAMES.map((name) => [name, '']));
     const intensities = [intensityBefore, ...STEPS.map(() => null)];
-    onStart({ intensityBefore, payload: { ...texts, intensities, stepIndex: 0 } });
+    return onStart({ intensityBefore, payload: { ...texts, intensities, stepIndex: 0 } });
   }
 
   return (
@@ -67,7 +67,7 @@ function StepRating({ editor, ratingIndex }) {
 
 function ThoughtRecordForm({ editor }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeForm = useCloseForm();
   const scrollRef = useRef(null);
   const [isValidated, setIsValidated] = useState(false);
   const stepIndex = useEditorValue(editor, ({ payload }) => payload.stepIndex);
@@ -92,9 +92,7 @@ function ThoughtRecordForm({ editor }) {
     const { id, payload } = editor.getSession();
     if (!isStepValid(payload, step)) setIsValidated(true);
     else if (!isLastStep) showStep(stepIndex + 1);
-    else if (await editor.save({ state: 'done', payload: { ...payload, stepIndex: 0 } })) {
-      navigation.popTo('Session', { sessionId: id });
-    }
+    else if (await editor.save({ state: 'done', payload: { ...payload, stepIndex: 0 } })) closeForm(id);
   }
 
   const footer = (

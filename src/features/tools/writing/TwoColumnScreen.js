@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -13,6 +12,7 @@ import { useToast } from '../../../ui/Toast';
 import { ToolScreen, ToolSetup } from '../ToolScreen';
 import { EditorField, IntensityAfterField } from './EditorField';
 import { hasText, isWithinLimits, MAX_PAIR_COUNT } from './textRules';
+import { useCloseForm } from './useCloseForm';
 import { useEditorValue } from './useEditor';
 import { WritingTool } from './WritingTool';
 
@@ -95,7 +95,7 @@ function PairFields({ editor, pairId, number, isRequired, onRemove }) {
 
 function TwoColumnForm({ editor }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeForm = useCloseForm();
   const showToast = useToast();
   const [isTextRequired, setIsTextRequired] = useState(false);
   const joinedPairIds = useEditorValue(editor, ({ payload }) => payload.pairs.map((pair) => pair.id).join());
@@ -126,7 +126,7 @@ function TwoColumnForm({ editor }) {
       return;
     }
     const payload = { ...session.payload, pairs: session.payload.pairs.filter((pair) => !isPairBlank(pair)) };
-    if (await editor.save({ state: 'done', payload })) navigation.popTo('Session', { sessionId: session.id });
+    if (await editor.save({ state: 'done', payload })) closeForm(session.id);
   }
 
   return (

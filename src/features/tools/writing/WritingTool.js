@@ -28,7 +28,8 @@ function AutosavedForm({ Form, draftKey, session }) {
       const state = getSessionState(draft, toLocalDateKey(new Date()));
       const isUnfinished = state === 'active' && !isAwaitingReview(draft);
       const message = t(isUnfinished ? 'tools.savedUnfinished' : 'common.saved');
-      if (await editor.save({ state })) showToast({ message });
+      const record = await editor.save({ state });
+      if (record?.state === state) showToast({ message });
     }
   });
   useEffect(

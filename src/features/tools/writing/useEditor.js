@@ -8,6 +8,12 @@ const MAX_EDIT_INTERVAL_SEC = 180;
 
 const getNowSec = () => Math.floor(Date.now() / 1000);
 
+/** A review is final, so an edit does not replace one that sync has brought in the meantime. */
+function storeSession(records, session) {
+  if (!session.updatedAt) return records.save('sessions', session);
+  return records.update('sessions', session.id, (stored) => (stored.state === 'reviewed' ? {} : session));
+}
+
 /**
  * Edits `initialSession` in the draft `draftKey`, and adds the time spent to its `durationSec`.
  * The caller does not render on an edit: read values with `useEditorValue`.
@@ -39,7 +45,7 @@ export function useEditor(draftKey, initialSession) {
    * Stores the session with `changes` and removes the draft. Resolves with the record, or with null after a
    * failed write or on a repeated call. `writeSession` replaces the default write.
    */
-  async function save(changes, writeSession = (session) => records.save('sessions', session)) {
+  async function save(changes, writeSession = (session) => storeSession(records, session)) {
     if (isClosedRef.current) return null;
     update({});
     isClosedRef.current = true;

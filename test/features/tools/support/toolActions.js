@@ -34,7 +34,7 @@ export function rateIntensity(value) {
 }
 
 export function adjustIntensity(actionName) {
-  const slider = screen.getByRole('slider', { name: t('tools.intensity.question') });
+  const slider = screen.getByRole('adjustable', { name: t('tools.intensity.question') });
   return act(async () => fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName } }));
 }
 
