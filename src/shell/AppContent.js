@@ -7,6 +7,7 @@ import { SheetHost } from '../components/SheetHost';
 import { CoreContext, useCore } from '../core/CoreContext';
 import { LockGate } from '../features/lock/LockGate';
 import { SyncNotices } from '../features/sync/SyncNotices';
+import { SessionMaintenance } from '../features/tools/SessionMaintenance';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { ToastProvider, useToast } from '../ui/Toast';
 import { AppTheme } from './AppTheme';
@@ -38,6 +39,7 @@ export function AppContent({ core }) {
                     <ConsentPromptProvider>
                       <RootNavigator />
                       <SyncNotices />
+                      <SessionMaintenance />
                       <WriteErrorNotice />
                     </ConsentPromptProvider>
                   </SheetHost>
