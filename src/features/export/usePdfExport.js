@@ -1,5 +1,6 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useExclusiveAction } from '../../components/useExclusiveAction';
 import { useCore } from '../../core/CoreContext';
 import { useFormatters } from '../../core/i18n/useFormatters';
 
@@ -12,11 +13,9 @@ export function usePdfExport() {
   const { lock, services } = useCore();
   const formatters = useFormatters();
   const [status, setStatus] = useState('idle');
-  const isBusyRef = useRef(false);
+  const runExclusively = useExclusiveAction();
 
   async function sharePdf(createDocument) {
-    if (isBusyRef.current) return;
-    isBusyRef.current = true;
     setStatus('busy');
     try {
       const document = await createDocument({ t, formatters, language: i18n.language, now: new Date() });
@@ -25,8 +24,7 @@ export function usePdfExport() {
     } catch {
       setStatus('failed');
     }
-    isBusyRef.current = false;
   }
 
-  return { status, sharePdf };
+  return { status, sharePdf: (createDocument) => runExclusively(() => sharePdf(createDocument)) };
 }
