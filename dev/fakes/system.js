@@ -44,9 +44,13 @@ export function createFakeLocalization({ languageCodes = ['en'], regionCode = 'U
 export function createFakeSystemUi() {
   const systemUi = {
     isSplashScreenVisible: true,
+    colorScheme: 'system',
     backgroundColor: null,
     hideSplashScreen() {
       systemUi.isSplashScreenVisible = false;
+    },
+    setColorScheme(preference) {
+      systemUi.colorScheme = preference;
     },
     setBackgroundColor(color) {
       systemUi.backgroundColor = color;

@@ -9,6 +9,10 @@ export function AppTheme({ preference, services, children }) {
   const theme = THEMES[preference] ?? THEMES[systemScheme] ?? THEMES.light;
 
   useEffect(() => {
+    services.systemUi.setColorScheme(preference);
+  }, [services, preference]);
+
+  useEffect(() => {
     services.systemUi.setBackgroundColor(theme.colors.background);
   }, [services, theme]);
 

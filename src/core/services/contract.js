@@ -11,7 +11,7 @@
  * @property {{isOnline(): Promise<boolean>, subscribe(listener: (isOnline: boolean) => void): () => void}} network
  * @property {{getState(): AppState, subscribe(listener: (state: AppState) => void): () => void}} appState
  * @property {{getLanguageCodes(): string[], getRegionCode(): string | null}} localization
- * @property {{hideSplashScreen(): void, setBackgroundColor(color: string): void}} systemUi
+ * @property {{hideSplashScreen(): void, setColorScheme(preference: 'system' | 'light' | 'dark'): void, setBackgroundColor(color: string): void}} systemUi
  * @property {ImagePicker} imagePicker
  * @property {{recognizeText(image: PickedImage): Promise<Screenshot>}} ocr `blocks` is empty without text.
  * @property {{copyText(text: string): Promise<void>}} clipboard
