@@ -34,6 +34,7 @@ type Options struct {
 type Client struct {
 	options        Options
 	completionsURL string
+	requestEncoder requestEncoder
 	httpClient     *http.Client
 }
 
@@ -46,6 +47,7 @@ func NewClient(options Options) *Client {
 	return &Client{
 		options:        options,
 		completionsURL: strings.TrimRight(options.BaseURL, "/") + "/chat/completions",
+		requestEncoder: newRequestEncoder(options.Model),
 		httpClient: &http.Client{
 			Transport: transport,
 			// Following a redirect would send the user's text to a host that they did not consent to.

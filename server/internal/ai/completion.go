@@ -1,42 +1,13 @@
 package ai
 
 import (
-	"bytes"
 	"encoding/json"
 	"fmt"
 	"regexp"
 	"strings"
 )
 
-// maxCompletionTokens includes reasoning tokens, so it is far above the length of any answer.
-const maxCompletionTokens = 8192
-
 var markdownFencePattern = regexp.MustCompile("(?s)^```[A-Za-z]*(.*)```$")
-
-type chatMessage struct {
-	Role    string `json:"role"`
-	Content string `json:"content"`
-}
-
-// completionRequest has no temperature or max_tokens, because reasoning models reject them.
-type completionRequest struct {
-	Model               string         `json:"model"`
-	Messages            []chatMessage  `json:"messages"`
-	Store               bool           `json:"store"`
-	MaxCompletionTokens int            `json:"max_completion_tokens"`
-	ResponseFormat      responseFormat `json:"response_format"`
-}
-
-type responseFormat struct {
-	Type       string      `json:"type"`
-	JSONSchema namedSchema `json:"json_schema"`
-}
-
-type namedSchema struct {
-	Name   string     `json:"name"`
-	Strict bool       `json:"strict"`
-	Schema jsonSchema `json:"schema"`
-}
 
 type completionResponse struct {
 	Choices []struct {
@@ -46,31 +17,6 @@ type completionResponse struct {
 			Refusal string `json:"refusal"`
 		} `json:"message"`
 	} `json:"choices"`
-}
-
-// encodeCompletionRequest sends input as one JSON object, so no user text can pose as part of the prompt.
-func encodeCompletionRequest(model string, task task, language string, input any) ([]byte, error) {
-	var userMessage bytes.Buffer
-	encoder := json.NewEncoder(&userMessage)
-	// The model must see "<3" and "&" as the user wrote them in order to quote them.
-	encoder.SetEscapeHTML(false)
-	if err := encoder.Encode(input); err != nil {
-		return nil, err
-	}
-
-	return json.Marshal(completionRequest{
-		Model: model,
-		Messages: []chatMessage{
-			{Role: "system", Content: task.buildSystemMessage(language)},
-			{Role: "user", Content: strings.TrimSpace(userMessage.String())},
-		},
-		Store:               false,
-		MaxCompletionTokens: maxCompletionTokens,
-		ResponseFormat: responseFormat{
-			Type:       "json_schema",
-			JSONSchema: namedSchema{Name: task.name, Strict: true, Schema: task.schema},
-		},
-	})
 }
 
 // extractContent returns the model's answer from the body of a 200 response.

@@ -26,7 +26,7 @@ type providerResponse struct {
 
 // requestCompletion returns the model's unvalidated answer. It retries a transient failure once.
 func (c *Client) requestCompletion(ctx context.Context, task task, language string, input any) (string, error) {
-	body, err := encodeCompletionRequest(c.options.Model, task, language, input)
+	body, err := c.requestEncoder.encodeRequest(task, language, input)
 	if err != nil {
 		return "", fmt.Errorf("encode the %s request: %w", task.name, err)
 	}

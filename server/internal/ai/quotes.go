@@ -1,7 +1,6 @@
 package ai
 
 import (
-	"regexp"
 	"slices"
 	"strings"
 	"unicode"
@@ -15,14 +14,20 @@ const (
 	quotationMarks = "\"'`´‘’‚‛“”„‟«»‹›ʼ′″"
 )
 
-var senderPrefixPattern = regexp.MustCompile(`(?m)^(?:Me|Them):`)
+var senderPrefixes = []string{"Me:", "Them:"}
+
+// message is one sender's text, without its prefix.
+type message struct {
+	original string
+	folded   string
+}
 
 // verifyQuotes keeps the first distinct quotes that occur in sourceText, in sourceText's own characters.
 func verifyQuotes(candidates []Quote, sourceText string) []Quote {
 	// Searching message by message keeps prefixes out of quotes and gives each quote one sender.
-	var messages []foldedText
-	for _, message := range senderPrefixPattern.Split(sourceText, -1) {
-		messages = append(messages, foldText(message))
+	var messages []message
+	for _, text := range splitAtSenderPrefixes(sourceText) {
+		messages = append(messages, message{original: text, folded: foldText(text)})
 	}
 
 	quotes := []Quote{}
@@ -43,10 +48,26 @@ func verifyQuotes(candidates []Quote, sourceText string) []Quote {
 	return quotes
 }
 
+// splitAtSenderPrefixes returns the parts of text between the sender prefixes that start a line.
+func splitAtSenderPrefixes(text string) []string {
+	var parts []string
+	partOffset, lineOffset := 0, 0
+	for line := range strings.Lines(text) {
+		for _, prefix := range senderPrefixes {
+			if strings.HasPrefix(line, prefix) {
+				parts = append(parts, text[partOffset:lineOffset])
+				partOffset = lineOffset + len(prefix)
+			}
+		}
+		lineOffset += len(line)
+	}
+	return append(parts, text[partOffset:])
+}
+
 // findQuote tolerates a sender prefix and enclosing quotation marks that the model added.
-func findQuote(messages []foldedText, quoteText string) (string, bool) {
+func findQuote(messages []message, quoteText string) (string, bool) {
 	for _, variant := range []string{quoteText, strings.Trim(quoteText, quotationMarks+" ")} {
-		variant = strings.TrimSpace(senderPrefixPattern.ReplaceAllString(variant, ""))
+		variant = strings.TrimSpace(strings.Join(splitAtSenderPrefixes(variant), ""))
 		if passage, isFound := findPassage(messages, variant); isFound {
 			return passage, true
 		}
@@ -55,8 +76,8 @@ func findQuote(messages []foldedText, quoteText string) (string, bool) {
 }
 
 // findPassage prefers an exact match, because two senders can write the same words in different case.
-func findPassage(messages []foldedText, text string) (string, bool) {
-	foldedQuery := foldText(text).folded
+func findPassage(messages []message, text string) (string, bool) {
+	foldedQuery := foldText(text)
 	if foldedQuery == "" {
 		return "", false
 	}
@@ -73,32 +94,23 @@ func findPassage(messages []foldedText, text string) (string, bool) {
 	return "", false
 }
 
-// foldedText is a text without its case, whitespace, quotation mark style and Unicode composition.
-type foldedText struct {
-	original string
-	folded   string
-	// originalOffsets maps each byte of folded to the start of its character in original.
-	originalOffsets []int
-}
-
-func foldText(original string) foldedText {
-	folded := make([]byte, 0, len(original))
-	originalOffsets := make([]int, 0, len(original))
-	for offset, character := range original {
+// foldText returns text without its case, whitespace, quotation mark style and Unicode composition.
+func foldText(text string) string {
+	folded := make([]byte, 0, len(text))
+	for _, character := range text {
 		folded = appendFoldedCharacter(folded, character)
-		for len(originalOffsets) < len(folded) {
-			originalOffsets = append(originalOffsets, offset)
-		}
 	}
-	return foldedText{original: original, folded: string(folded), originalOffsets: originalOffsets}
+	return string(folded)
 }
 
 func appendFoldedCharacter(folded []byte, character rune) []byte {
-	if strings.ContainsRune(quotationMarks, character) {
+	// ASCII, which is most of any text, needs no Unicode table.
+	switch {
+	case character <= ' ':
+		return folded
+	case strings.ContainsRune(quotationMarks, character):
 		return append(folded, '\'')
-	}
-	// Printable ASCII, which is most of any text, needs no Unicode table.
-	if character > ' ' && character <= '~' {
+	case character <= '~':
 		return append(folded, byte(unicode.ToLower(character)))
 	}
 	for _, component := range norm.NFKD.String(string(character)) {
@@ -110,9 +122,20 @@ func appendFoldedCharacter(folded []byte, character rune) []byte {
 }
 
 // sliceOriginal returns the passage behind folded[start:end], with the marks of its last character.
-func (t foldedText) sliceOriginal(start, end int) string {
-	lastOffset := t.originalOffsets[end-1]
-	_, lastSize := utf8.DecodeRuneInString(t.original[lastOffset:])
-	remainder := strings.TrimLeftFunc(t.original[lastOffset+lastSize:], unicode.IsMark)
-	return t.original[t.originalOffsets[start] : len(t.original)-len(remainder)]
+func (m message) sliceOriginal(start, end int) string {
+	lastOffset := m.findOriginalOffset(end - 1)
+	_, lastSize := utf8.DecodeRuneInString(m.original[lastOffset:])
+	remainder := strings.TrimLeftFunc(m.original[lastOffset+lastSize:], unicode.IsMark)
+	return m.original[m.findOriginalOffset(start) : len(m.original)-len(remainder)]
+}
+
+// findOriginalOffset returns the offset of the character in original that folded[foldedIndex] comes from.
+func (m message) findOriginalOffset(foldedIndex int) int {
+	folded := make([]byte, 0, len(m.folded))
+	for offset, character := range m.original {
+		if folded = appendFoldedCharacter(folded, character); len(folded) > foldedIndex {
+			return offset
+		}
+	}
+	return len(m.original)
 }

@@ -55,6 +55,8 @@ var (
 	}
 )
 
+var tasks = []task{analysisTask, rewriteTask, reflectionTask, voiceReplyTask}
+
 var languageNames = map[string]string{
 	"en": "English",
 	"es": "Spanish",

@@ -1,12 +1,14 @@
 package httpapi
 
 import (
+	"bytes"
 	"encoding/json"
 	"errors"
 	"io"
 	"net/http"
 	"reflect"
 	"strings"
+	"sync"
 	"unicode/utf8"
 
 	"github.com/go-playground/validator/v10"
@@ -14,7 +16,11 @@ import (
 	"evensay/server/internal/ai"
 )
 
-var bodyValidator = newBodyValidator()
+var (
+	bodyValidator = newBodyValidator()
+	// A buffer can be reused because decoding copies every value out of it.
+	bodyBufferPool = sync.Pool{New: func() any { return new(bytes.Buffer) }}
+)
 
 func newBodyValidator() *validator.Validate {
 	bodyValidator := validator.New(validator.WithRequiredStructEnabled())
@@ -38,7 +44,11 @@ func newBodyValidator() *validator.Validate {
 // decodeBody reads one JSON object and checks its validate tags. Errors name the field, never its value.
 func decodeBody[Body any](reader io.Reader) (Body, error) {
 	var body Body
-	content, err := io.ReadAll(reader)
+	buffer := bodyBufferPool.Get().(*bytes.Buffer)
+	defer bodyBufferPool.Put(buffer)
+	buffer.Reset()
+
+	_, err := buffer.ReadFrom(reader)
 	if sizeError, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		return body, newTooLargeError("body", sizeError.Limit)
 	}
@@ -46,11 +56,14 @@ func decodeBody[Body any](reader io.Reader) (Body, error) {
 		// A 400 would tell the app that the record is refused for good, although a retry can succeed.
 		return body, errBodyInterrupted
 	}
-	if !utf8.Valid(content) {
+	if !utf8.Valid(buffer.Bytes()) {
 		return body, newInvalidRequestError("body must be UTF-8")
 	}
 
-	if err := json.Unmarshal(content, &body); err != nil {
+	if err := json.Unmarshal(buffer.Bytes(), &body); err != nil {
+		if fieldError, ok := errors.AsType[*apiError](err); ok {
+			return body, fieldError
+		}
 		if typeError, ok := errors.AsType[*json.UnmarshalTypeError](err); ok && typeError.Field != "" {
 			return body, newInvalidRequestError(typeError.Field + " has the wrong type")
 		}

@@ -30,7 +30,6 @@ func NewRouter(settings config.Config, store *storage.Store, aiClient *ai.Client
 	router.Use(
 		a.logRequests,
 		a.recoverPanics,
-		resolveClientIP(settings.TrustedProxyCIDRs),
 		middleware.RequestSize(maxBodyBytes),
 		middleware.SetHeader("Cache-Control", "no-store"),
 		middleware.SetHeader("X-Content-Type-Options", "nosniff"),
@@ -49,7 +48,7 @@ func NewRouter(settings config.Config, store *storage.Store, aiClient *ai.Client
 	router.MethodNotAllowed(a.respondWith(errRouteNotFound))
 
 	router.Get("/healthz", a.adaptHandler(a.getHealth))
-	router.With(a.limitRate(settings.RegistrationRateLimit, getClientIPKey)).
+	router.With(resolveClientIP(settings.TrustedProxyCIDRs), a.limitRate(settings.RegistrationRateLimit, getClientIPKey)).
 		Post("/devices", a.adaptHandler(a.registerDevice))
 
 	router.Group(func(router chi.Router) {

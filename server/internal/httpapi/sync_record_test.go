@@ -109,6 +109,7 @@ func TestInvalidSyncRequestNamesTheField(t *testing.T) {
 		{"PUT", recordPath, newBody("ciphertext", ""), "ciphertext"},
 		{"PUT", recordPath, newBody("ciphertext", "\n"), "ciphertext"},
 		{"PUT", recordPath, newBody("ciphertext", "-_-_"), "ciphertext"},
+		{"PUT", recordPath, newBody("ciphertext", []int{1, 2}), "ciphertext"},
 	} {
 		response := sendRequest(t, device, testCase.method, testCase.path, testCase.body)
 

@@ -25,9 +25,22 @@ const (
 var collections = []string{"reports", "rewrites", "attempts", "sessions", "maps"}
 
 type syncRecordWrite struct {
-	UpdatedAt  string `json:"updatedAt" validate:"required"`
-	Deleted    *bool  `json:"deleted" validate:"required"`
-	Ciphertext string `json:"ciphertext" validate:"required"`
+	UpdatedAt  string           `json:"updatedAt" validate:"required"`
+	Deleted    *bool            `json:"deleted" validate:"required"`
+	Ciphertext base64Ciphertext `json:"ciphertext" validate:"required"`
+}
+
+// base64Ciphertext decodes only from a string, whereas a plain []byte also accepts a JSON array.
+type base64Ciphertext []byte
+
+// UnmarshalText implements encoding.TextUnmarshaler.
+func (c *base64Ciphertext) UnmarshalText(text []byte) error {
+	ciphertext, err := base64.StdEncoding.AppendDecode(nil, text)
+	if err != nil || len(ciphertext) == 0 {
+		return newInvalidRequestError("ciphertext must be standard base64 of at least one byte")
+	}
+	*c = ciphertext
+	return nil
 }
 
 func parseSyncSecret(header string) (storage.SyncSecret, error) {
@@ -71,24 +84,20 @@ func decodeSyncRecord(rawID string, body io.Reader) (storage.SyncRecord, error) 
 	if err != nil || formatTimestamp(updatedAt) != write.UpdatedAt {
 		return storage.SyncRecord{}, newInvalidRequestError("updatedAt must have the form 2027-01-31T09:30:00.000Z")
 	}
-	ciphertext, err := decodeCiphertext(write.Ciphertext, *write.Deleted)
-	if err != nil {
+	if err := validateCiphertextSize(len(write.Ciphertext), *write.Deleted); err != nil {
 		return storage.SyncRecord{}, err
 	}
-	return storage.SyncRecord{ID: id, UpdatedAt: updatedAt, Deleted: *write.Deleted, Ciphertext: ciphertext}, nil
+	return storage.SyncRecord{ID: id, UpdatedAt: updatedAt, Deleted: *write.Deleted, Ciphertext: write.Ciphertext}, nil
 }
 
-func decodeCiphertext(encoded string, isTombstone bool) ([]byte, error) {
-	ciphertext, err := base64.StdEncoding.DecodeString(encoded)
+func validateCiphertextSize(byteCount int, isTombstone bool) error {
 	switch {
-	case err != nil || len(ciphertext) == 0:
-		return nil, newInvalidRequestError("ciphertext must be standard base64")
-	case isTombstone && len(ciphertext) > maxTombstoneBytes:
-		return nil, newTooLargeError("ciphertext of a tombstone", maxTombstoneBytes)
-	case len(ciphertext) > maxRecordBytes:
-		return nil, newTooLargeError("ciphertext", maxRecordBytes)
+	case isTombstone && byteCount > maxTombstoneBytes:
+		return newTooLargeError("ciphertext of a tombstone", maxTombstoneBytes)
+	case byteCount > maxRecordBytes:
+		return newTooLargeError("ciphertext", maxRecordBytes)
 	}
-	return ciphertext, nil
+	return nil
 }
 
 func formatTimestamp(timestamp time.Time) string {
