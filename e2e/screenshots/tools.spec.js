@@ -85,7 +85,7 @@ test('timed practice', async ({ app }) => {
   await app.getButton('tools.start').click();
   await app.capture('tools-timed-denied');
   await app.getButton('common.close').click();
-  await getRow(app, 'tools.timed.practices.grounding.title').scrollIntoViewIfNeeded();
+  await app.getText('tools.home.title').evaluate((title) => title.scrollIntoView({ block: 'end' }));
   await app.capture('tools-tab-running');
   await app.runInApp((services) => services.notifications.setPermission('granted'));
   await getRow(app, 'tools.timed.practices.grounding.title').click();

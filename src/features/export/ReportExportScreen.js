@@ -19,6 +19,13 @@ export function ReportExportScreen({ route }) {
     <ExportForm createDocument={(context) => createReportDocument(report, { includesSourceText }, context)}>
       <SectionTitle title={t('export.contentsTitle')} />
       <RowGroup>
+        <SwitchRow
+          icon="note"
+          title={t('export.report.sourceText')}
+          subtitle={t('export.report.sourceTextHint')}
+          isOn={includesSourceText}
+          onChange={setIncludesSourceText}
+        />
         <Row
           leading={<Tile text={score} color={band} />}
           title={t('export.report.summary')}
@@ -31,13 +38,6 @@ export function ReportExportScreen({ route }) {
             subtitle={t('export.report.quoteCount', { count: quotes.length })}
           />
         )}
-        <SwitchRow
-          icon="note"
-          title={t('export.report.sourceText')}
-          subtitle={t('export.report.sourceTextHint')}
-          isOn={includesSourceText}
-          onChange={setIncludesSourceText}
-        />
       </RowGroup>
     </ExportForm>
   );

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { useExclusiveAction } from '../../components/useExclusiveAction';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { Footnote } from '../../ui/Footnote';
 import { Intro } from '../../ui/Intro';
 import { IntensitySlider } from './IntensitySlider';
 
@@ -13,7 +13,10 @@ export function ToolScreen({ kind, ...screenProps }) {
   return <Screen title={t(`tools.kinds.${kind}`)} leading="close" {...screenProps} />;
 }
 
-/** A runner's first step: its options as `children`, an optional rating, and `onStart(intensityBefore)`. */
+/**
+ * A runner's first step, which ends with `onStart(intensityBefore)`. `caution` and the optional rating precede
+ * the options in `children`, so that a small screen shows them without scrolling.
+ */
 export function ToolSetup({ kind, title, message, caution, onStart, children }) {
   const { t } = useTranslation();
   const [intensity, setIntensity] = useState(null);
@@ -22,9 +25,9 @@ export function ToolSetup({ kind, title, message, caution, onStart, children }) 
   return (
     <ToolScreen kind={kind} footer={<Button label={t('tools.start')} onPress={startTool} />}>
       <Intro title={title} message={message} />
-      {children}
+      {caution && <Banner icon="shield" message={caution} />}
       <IntensitySlider value={intensity} onChange={setIntensity} />
-      {caution && <Footnote>{caution}</Footnote>}
+      {children}
     </ToolScreen>
   );
 }

@@ -8,7 +8,7 @@ import { withOpacity } from '../../../ui/colors';
 import { FILL, Inline } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles } from '../../../ui/theme';
-import { MIN_TARGET_SIZE, RADII, SPACING } from '../../../ui/tokens';
+import { MIN_TARGET_SIZE, RADII, SPACING, TEXT_VARIANTS } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
 import { MAX_ANSWER, MIN_ANSWER } from '../areas';
 
@@ -52,7 +52,13 @@ export function AnswerScale({ value, onChange }) {
 
   return (
     <Card style={styles.card}>
-      <Text aria-hidden variant="title" color={shownValue ? 'primary' : 'textSecondary'} align="center">
+      <Text
+        aria-hidden
+        variant={shownValue ? 'title' : 'body'}
+        style={styles.answerLabel}
+        color={shownValue ? 'primary' : 'textSecondary'}
+        align="center"
+      >
         {shownValue ? getAnswerLabel(shownValue) : t('assessments.run.unanswered')}
       </Text>
       <View>
@@ -118,6 +124,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginTop: -2,
     backgroundColor: colors.divider,
   },
+  answerLabel: { lineHeight: TEXT_VARIANTS.title.lineHeight },
   cells: { flexDirection: 'row' },
   cell: { ...centered, flex: 1, height: 52 },
   dot: { width: 14, height: 14, borderRadius: RADII.pill, backgroundColor: colors.textSecondary },

@@ -48,10 +48,6 @@ export function BreathingScreen() {
       caution={t('tools.breathing.caution')}
       onStart={startBreathing}
     >
-      <Outline
-        color="cyan"
-        titles={BREATHING_PHASES.map(({ name }) => t(`tools.breathing.phases.${name}.instruction`))}
-      />
       <Stepper
         label={`${t('tools.timed.length')} · ${formatDuration(totalSec, t)}`}
         value={cycleCount}
@@ -60,6 +56,10 @@ export function BreathingScreen() {
         decreaseLabel={t('tools.breathing.fewer')}
         increaseLabel={t('tools.breathing.more')}
         onChange={setCycleCount}
+      />
+      <Outline
+        color="cyan"
+        titles={BREATHING_PHASES.map(({ name }) => t(`tools.breathing.phases.${name}.instruction`))}
       />
     </ToolSetup>
   );

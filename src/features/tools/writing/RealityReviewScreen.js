@@ -10,6 +10,7 @@ import { Button } from '../../../ui/Button';
 import { Intro } from '../../../ui/Intro';
 import { Paragraph } from '../../../ui/Paragraph';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
+import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { getReviewDraftKey } from '../draftKeys';
 import { SessionScreen } from '../session/SessionScreen';
 import { ToolScreen } from '../ToolScreen';
@@ -41,6 +42,8 @@ function ReviewForm({ record }) {
   const editor = useEditor(getReviewDraftKey(record.id), record);
   const result = useEditorValue(editor, ({ payload }) => payload.result);
   const [isValidated, setIsValidated] = useState(false);
+  const resultError = isValidated && !result && t('tools.realityTest.resultRequired');
+  useAnnouncement(resultError);
   const params = { sessionId: record.id };
 
   async function saveReview() {
@@ -73,9 +76,9 @@ function ReviewForm({ record }) {
         value={result}
         onChange={(value) => editor.updatePayload({ result: value })}
       />
-      {isValidated && !result && (
+      {resultError && (
         <Paragraph role="alert" variant="label" color="danger">
-          {t('tools.realityTest.resultRequired')}
+          {resultError}
         </Paragraph>
       )}
       <EditorField

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getSessionState } from '../../../core/reminders/reviewDates';
 import { addLocalDays, toLocalDateKey } from '../../../core/utilities/localDate';
-import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { Outline } from '../Outline';
 import { useRequestReminderPermission } from '../ReminderNotice';
@@ -29,9 +28,9 @@ function RealityTestSetup({ onStart }) {
       kind="reality_test"
       title={t('tools.realityTest.title')}
       message={t('tools.realityTest.message')}
+      caution={t('tools.realityTest.caution')}
       onStart={startTest}
     >
-      <Banner icon="shield" message={t('tools.realityTest.caution')} />
       <Outline
         color="violet"
         titles={['belief', 'prediction', 'review'].map((name) => t(`tools.realityTest.steps.${name}`))}
