@@ -34,7 +34,7 @@ function SheetHandle() {
  * One presentation, from opening to dismissal. The library's callbacks only set state here, because it
  * calls the callbacks of earlier renders, also after this component has unmounted.
  */
-function PresentedSheet({ isOpen, title, onClose, onDismissed, children }) {
+function PresentedSheet({ isOpen, onClose, onDismissed, ...contentProps }) {
   const modalRef = useRef(null);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -97,9 +97,7 @@ function PresentedSheet({ isOpen, title, onClose, onDismissed, children }) {
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
     >
-      <SheetContent isOpen={isOpen} title={title} onClose={onClose}>
-        {children}
-      </SheetContent>
+      <SheetContent isOpen={isOpen} onClose={onClose} {...contentProps} />
     </BottomSheetModal>
   );
 }
@@ -108,7 +106,7 @@ function PresentedSheet({ isOpen, title, onClose, onDismissed, children }) {
  * A bottom sheet for consent, confirmation and editing. `onClose` runs once, as soon as the user dismisses
  * it; if `isOpen` stays true, the sheet returns. Its children mount on every opening, in a portal that has
  * the core and the theme but not the screen's own contexts. Keep the state of its text fields in a child
- * component, or the cursor jumps.
+ * component, or the cursor jumps. `footer` stays visible while the children scroll.
  */
 export function Sheet({ isOpen, ...props }) {
   // `status` is `open`, `closing` or `closed`. A new `key` replaces a sheet that is still sliding away.

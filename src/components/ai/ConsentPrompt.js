@@ -35,10 +35,10 @@ export function ConsentPromptProvider({ children }) {
       <Sheet
         isOpen={resolveFunctions.length > 0}
         title={t('ai.consent.title')}
+        footer={<ConsentButtons onAnswer={answerPrompt} />}
         onClose={() => answerPrompt(false)}
       >
         <ConsentDetails />
-        <ConsentButtons onAnswer={answerPrompt} />
       </Sheet>
     </RequestConsentContext>
   );
