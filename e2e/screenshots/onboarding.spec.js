@@ -18,3 +18,8 @@ test('help', async ({ app, page }) => {
   await page.getByRole('radio', { name: app.t('help.otherRegion') }).click();
   await app.capture('help-other-region');
 });
+
+test('launch failure', async ({ app }) => {
+  await app.launch({ beforeRender: ({ storage }) => storage.failReads(new Error('The read failed')) });
+  await app.capture('launch-failed');
+});

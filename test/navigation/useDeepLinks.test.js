@@ -3,6 +3,7 @@ import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createSampleRealityTest } from '../../dev/samples/sessions';
 import { createUrlSource } from '../../src/services/createUrlSource';
 import { createTestServices } from '../support/createTestServices';
+import { pressOnboardingButtons } from '../support/onboarding';
 import { enterText, openTab, pressControl, renderApp, t } from '../support/renderApp';
 import { stubServer } from '../support/stubServer';
 
@@ -31,9 +32,7 @@ async function openLink(services, path) {
 }
 
 async function completeOnboarding() {
-  await pressControl(t('common.continue'));
-  await pressControl(t('onboarding.acknowledge'));
-  await pressControl(t('ai.consent.decline'));
+  await pressOnboardingButtons('common.continue', 'onboarding.acknowledge', 'ai.consent.decline');
   await flushTimers();
 }
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ConsentButtons, ConsentDetails } from '../../components/ai/ConsentDetails';
 import { useCore } from '../../core/CoreContext';
+import { Intro } from '../../ui/Intro';
 import { OnboardingStep } from './OnboardingStep';
 
 export function ConsentScreen() {
@@ -13,12 +14,8 @@ export function ConsentScreen() {
   }
 
   return (
-    <OnboardingStep
-      stepNumber={3}
-      title={t('ai.consent.title')}
-      message={t('onboarding.consentMessage')}
-      footer={<ConsentButtons onAnswer={finishOnboarding} />}
-    >
+    <OnboardingStep stepNumber={3} footer={<ConsentButtons onAnswer={finishOnboarding} />}>
+      <Intro title={t('ai.consent.title')} message={t('onboarding.consentMessage')} />
       <ConsentDetails />
     </OnboardingStep>
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Disclaimer } from '../../components/Disclaimer';
 import { useCore } from '../../core/CoreContext';
 import { Button } from '../../ui/Button';
+import { Intro } from '../../ui/Intro';
 import { OnboardingStep } from './OnboardingStep';
 
 export function DisclaimerScreen({ navigation }) {
@@ -16,10 +17,9 @@ export function DisclaimerScreen({ navigation }) {
   return (
     <OnboardingStep
       stepNumber={2}
-      title={t('onboarding.disclaimerTitle')}
-      message={t('onboarding.disclaimerMessage')}
       footer={<Button label={t('onboarding.acknowledge')} onPress={acknowledgeDisclaimer} />}
     >
+      <Intro title={t('onboarding.disclaimerTitle')} message={t('onboarding.disclaimerMessage')} />
       <Disclaimer />
     </OnboardingStep>
   );

@@ -1,13 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/Screen';
-import { Intro } from '../../ui/Intro';
 
 const STEP_COUNT = 3;
+// Every step's button has the same position, and a double tap must not acknowledge or allow anything.
+const DOUBLE_TAP_GUARD_MS = 500;
 
-export function OnboardingStep({ stepNumber, title, message, hero, footer, children }) {
+export function OnboardingStep({ stepNumber, footer, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [acceptsTaps, setAcceptsTaps] = useState(stepNumber === 1);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setAcceptsTaps(true), DOUBLE_TAP_GUARD_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <Screen
       title={
@@ -17,11 +27,11 @@ export function OnboardingStep({ stepNumber, title, message, hero, footer, child
       }
       leading={stepNumber === 1 ? 'none' : 'back'}
       actions={[{ icon: 'call', label: t('help.title'), onPress: () => navigation.navigate('Help') }]}
-      footer={footer}
+      footer={<View style={!acceptsTaps && styles.inert}>{footer}</View>}
     >
-      {hero}
-      <Intro title={title} message={message} />
       {children}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ inert: { pointerEvents: 'none' } });

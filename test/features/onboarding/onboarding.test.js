@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import { pressOnboardingButtons } from '../../support/onboarding';
 import { pressControl, renderApp, t } from '../../support/renderApp';
 import { stubServer } from '../../support/stubServer';
 
@@ -9,9 +10,7 @@ const readSettings = (services) => JSON.parse(services.storage.entries.get('sett
 
 async function completeOnboarding(consentButtonKey) {
   const { services } = await renderApp({ services: createFakeServices() });
-  await pressControl(t('common.continue'));
-  await pressControl(t('onboarding.acknowledge'));
-  await pressControl(t(consentButtonKey));
+  await pressOnboardingButtons('common.continue', 'onboarding.acknowledge', consentButtonKey);
   await screen.findByRole('tab', { name: t('tabs.analyse') });
   return services;
 }
@@ -32,6 +31,13 @@ test('"Allow" stores consent with its time', async () => {
   });
 });
 
+test('the second tap of a double tap on "I understand" gives no consent', async () => {
+  const { services } = await renderApp({ services: createFakeServices() });
+  await pressOnboardingButtons('common.continue', 'onboarding.acknowledge');
+  await pressControl(t('ai.consent.allow'));
+  expect(readSettings(services)).toMatchObject({ isOnboarded: false, aiConsent: false });
+});
+
 test('"Not now" leads home without consent', async () => {
   const services = await completeOnboarding('ai.consent.decline');
   expect(readSettings(services)).toMatchObject({ isOnboarded: true, aiConsent: false, consentAt: null });
@@ -45,7 +51,6 @@ test('makes no request, even with consent', async () => {
 
 test('the consent step names the configured provider', async () => {
   const { services } = await renderApp({ services: createFakeServices() });
-  await pressControl(t('common.continue'));
-  await pressControl(t('onboarding.acknowledge'));
+  await pressOnboardingButtons('common.continue', 'onboarding.acknowledge');
   expect(await screen.findByText(new RegExp(services.config.aiProviderName))).toBeOnTheScreen();
 });
