@@ -53,6 +53,18 @@ test('import states', async ({ app }) => {
   await app.capture('analysis-no-text');
 });
 
+test('import failure and unreadable reports', async ({ app }) => {
+  await app.launch({ records: { reports: createSampleReports(1) } });
+  await app.runInApp(({ imagePicker }) => imagePicker.setNextResult(new Error('The picker failed')));
+  await app.getButton('analysis.chooseScreenshots').click();
+  await expect(app.getText('analysis.import.failedTitle')).toBeVisible();
+  await app.capture('analysis-import-failed');
+  await app.runInApp(({ storage }) => storage.failReads(new Error('The read failed')));
+  await app.page.getByRole('button', { name: app.t('toxicity.patterns.guilt_tripping') }).click();
+  await expect(app.getText('common.loadFailedTitle')).toBeVisible();
+  await app.capture('analysis-report-unreadable');
+});
+
 test('pasted chat', async ({ app, page }) => {
   await app.launch();
   await typeText(

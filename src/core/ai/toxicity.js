@@ -1,4 +1,4 @@
-export const PATTERNS = ['manipulation', 'guilt_tripping', 'passive_aggression', 'gaslighting'];
+const PATTERNS = ['manipulation', 'guilt_tripping', 'passive_aggression', 'gaslighting'];
 export const BANDS = ['low', 'moderate', 'high', 'severe'];
 
 /** 0–24 is low, 25–49 moderate, 50–74 high and 75–100 severe. */

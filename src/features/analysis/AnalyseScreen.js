@@ -84,14 +84,14 @@ export function AnalyseScreen({ navigation }) {
           message={t('analysis.import.failedMessage')}
         />
       )}
+      {draftName && (
+        <DraftRow draftName={draftName} onOpen={openDraft} onDiscard={() => setPendingAction({})} />
+      )}
       <ImportCard
         screenshotImport={screenshotImport}
         onChooseScreenshots={() => runAfterDiscarding(screenshotImport.start)}
         onTypeText={draftName === 'text' ? openDraft : () => runAfterDiscarding(startTyping)}
       />
-      {draftName && (
-        <DraftRow draftName={draftName} onOpen={openDraft} onDiscard={() => setPendingAction({})} />
-      )}
       <RecentReports />
       <ConfirmSheet
         isOpen={pendingAction !== null}

@@ -8,7 +8,7 @@ import { useRemainingCount } from '../../components/useRemainingCount';
 import { REWRITE_MAX_LENGTH } from '../../core/ai/operations';
 import { useCore } from '../../core/CoreContext';
 import { createPreview } from '../../core/utilities/text';
-import { Button, ButtonRow } from '../../ui/Button';
+import { Button } from '../../ui/Button';
 import { Footnote } from '../../ui/Footnote';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { SPACING } from '../../ui/tokens';
@@ -36,12 +36,11 @@ export function RewriteScreen({ navigation, route }) {
 
   function renderOutcome() {
     if (request.isPending) {
+      // The busy button keeps the position of Check, so that a double tap does not land on Cancel.
       return (
         <>
-          <ButtonRow>
-            <Button label={t('common.cancel')} variant="tinted" onPress={request.cancel} />
-            <Button label={t('rewrite.checking')} isBusy />
-          </ButtonRow>
+          <Button label={t('rewrite.checking')} isBusy />
+          <Button label={t('common.cancel')} variant="text" isSmall onPress={request.cancel} />
           <AlternativesSkeleton />
         </>
       );

@@ -4,7 +4,7 @@ import { useCore } from '../../../core/CoreContext';
 import { IMAGE_COUNT_DRAFT_KEY, replaceDraft } from '../draftKeys';
 import { readScreenshots } from './readScreenshots';
 
-export const MAX_IMAGE_COUNT = 10;
+const MAX_IMAGE_COUNT = 10;
 const IDLE_STATE = { status: 'idle' };
 
 /**

@@ -4,7 +4,6 @@ import { Screen } from '../../../components/Screen';
 import { Button } from '../../../ui/Button';
 import { Card, Divider } from '../../../ui/Card';
 import { Skeleton } from '../../../ui/Skeleton';
-import { Text } from '../../../ui/Text';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { GaugeSkeleton } from '../report/Gauge';
 
@@ -12,18 +11,18 @@ import { GaugeSkeleton } from '../report/Gauge';
 export function PendingReport({ safetyFlags, onCancel }) {
   const { t } = useTranslation();
   useAnnouncement(t('analysis.review.pending'));
+  // The busy button keeps the position of Analyse, so that a double tap does not land on Cancel.
+  const footer = (
+    <>
+      <Button label={t('common.cancel')} variant="text" isSmall onPress={onCancel} />
+      <Button label={t('analysis.review.pending')} isBusy />
+    </>
+  );
   return (
-    <Screen
-      title={t('analysis.report.title')}
-      onLeadingPress={onCancel}
-      footer={<Button label={t('common.cancel')} variant="tinted" onPress={onCancel} />}
-    >
+    <Screen title={t('analysis.report.title')} onLeadingPress={onCancel} footer={footer}>
       <SafetyCard flags={safetyFlags} />
       <Card>
         <GaugeSkeleton />
-        <Text color="textSecondary" align="center">
-          {t('analysis.review.pending')}
-        </Text>
         <Divider />
         <Skeleton width="45%" height={20} />
         <Skeleton />
