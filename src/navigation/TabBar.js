@@ -1,7 +1,7 @@
 import { BlurView } from 'expo-blur';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { useBottomMargin } from '../components/ScreenFrame';
 import { withOpacity } from '../ui/colors';
@@ -12,6 +12,8 @@ import { CONTENT_COLUMN, GUTTER, RADII, TAB_BAR_HEIGHT } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
 
 const BAR_PADDING = 5;
+// A narrower window has smaller labels, so that `adjustsFontSizeToFit` does not shrink only the longest.
+const NARROW_WINDOW_WIDTH = 360;
 const INDICATOR_SPRING = { duration: 300, dampingRatio: 0.8 };
 // Blur is slow on Android, which gets an opaque bar.
 const HAS_BLUR = Platform.OS === 'ios';
@@ -31,6 +33,7 @@ export function TabBar({ tabs, state, navigation }) {
   const styles = useStyles();
   const bottom = useBottomMargin();
   const [barWidth, setBarWidth] = useState(0);
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
 
   return (
     <View style={[styles.position, { bottom }]}>
@@ -65,7 +68,7 @@ export function TabBar({ tabs, state, navigation }) {
                   numberOfLines={1}
                   adjustsFontSizeToFit
                   maxFontSizeMultiplier={1.2}
-                  style={styles.label}
+                  style={[styles.label, isNarrow && styles.narrowLabel]}
                 >
                   {t(labelKey)}
                 </Text>
@@ -100,4 +103,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
   label: { fontSize: 11, lineHeight: 14 },
+  narrowLabel: { fontSize: 10 },
 }));
