@@ -65,3 +65,23 @@ test('acceptance check 11: in airplane mode Analyse shows the offline message an
   await expect(page.getByText('Offline — try later')).toBeVisible();
   await expect(field).toHaveValue('Them: You owe me this');
 });
+
+test('a sheet dismissed by its backdrop keeps the edit and can be reopened at once', async ({
+  app,
+  page,
+}) => {
+  await app.launch();
+  await app.getButton('analysis.typeText').click();
+  await page.getByRole('textbox').fill('Them: You owe me');
+  await app.getButton('analysis.review.showAsBubbles').click();
+  await page.getByRole('button', { name: 'You owe me' }).click();
+  await app.getButton('common.done').hover();
+  await page.getByRole('textbox').fill('You never call');
+
+  await page.mouse.click(200, 20);
+  await page.getByRole('button', { name: 'You never call' }).dispatchEvent('click');
+
+  await expect(page.getByRole('dialog')).toHaveCount(1);
+  await app.getButton('analysis.review.addBelow').click();
+  await expect(page.getByRole('textbox')).toHaveValue('');
+});
