@@ -2,10 +2,11 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Background, BottomFade, TopFade } from '../ui/Background';
+import { BannerMaxHeightContext } from '../ui/Banner';
 import { Header } from '../ui/Header';
 import { Column } from '../ui/Stack';
 import { CONTENT_COLUMN, GUTTER, HEADER_PILL_SIZE, SPACING, TAB_BAR_HEIGHT } from '../ui/tokens';
@@ -15,6 +16,7 @@ const HEADER_TOP_PADDING = SPACING.sm;
 const HEADER_BOTTOM_PADDING = SPACING.lg;
 const FOOTER_TOP_PADDING = SPACING.lg;
 const ESTIMATED_FOOTER_HEIGHT = 52;
+const MAX_FOOTER_BANNER_FRACTION = 0.22;
 
 /** The distance from the screen's bottom edge to the tab bar or a footer. */
 export function useBottomMargin() {
@@ -43,6 +45,7 @@ export function ScreenFrame({
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const insets = useSafeAreaInsets();
   const bottomMargin = useBottomMargin();
+  const maxBannerHeight = useWindowDimensions().height * MAX_FOOTER_BANNER_FRACTION;
   const [headerHeight, setHeaderHeight] = useState(HEADER_PILL_SIZE);
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(ESTIMATED_FOOTER_HEIGHT);
 
@@ -91,7 +94,7 @@ export function ScreenFrame({
               style={styles.column}
               onLayout={(event) => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
             >
-              {footer}
+              <BannerMaxHeightContext value={maxBannerHeight}>{footer}</BannerMaxHeightContext>
             </Column>
           )}
         </KeyboardStickyView>

@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { createContext, useContext } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -7,10 +8,14 @@ import { Text } from './Text';
 import { RADII, SPACING } from './tokens';
 import { useAnnouncement } from './useAnnouncement';
 
+/** Set inside a floating footer, where a taller banner scrolls so as not to cover the screen. */
+export const BannerMaxHeightContext = createContext(null);
+
 /** A tinted notice with one optional `action` (`{label, onPress}`). It is announced when it appears. */
 export function Banner({ icon = 'info', color = 'primary', title, message, action }) {
   useAnnouncement([title, message].filter(Boolean).join('. '));
-  return (
+  const maxHeight = useContext(BannerMaxHeightContext);
+  const card = (
     <Card tint={color} style={styles.banner}>
       <Inline gap="md" align="flex-start">
         <Icon name={icon} size={22} color={color} />
@@ -22,9 +27,16 @@ export function Banner({ icon = 'info', color = 'primary', title, message, actio
       </Inline>
     </Card>
   );
+  if (maxHeight === null) return card;
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" style={[styles.scrollView, { maxHeight }]}>
+      {card}
+    </ScrollView>
+  );
 }
 
 const styles = StyleSheet.create({
   banner: { borderRadius: RADII.md, paddingVertical: SPACING.md },
+  scrollView: { flexGrow: 0, borderRadius: RADII.md },
   action: { alignSelf: 'flex-start', marginLeft: -SPACING.lg, marginVertical: -SPACING.sm },
 });

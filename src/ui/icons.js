@@ -33,7 +33,6 @@ import Menu01Icon from '@hugeicons/core-free-icons/Menu01Icon';
 import Mic01Icon from '@hugeicons/core-free-icons/Mic01Icon';
 import MinusSignIcon from '@hugeicons/core-free-icons/MinusSignIcon';
 import Moon02Icon from '@hugeicons/core-free-icons/Moon02Icon';
-import MoreHorizontalIcon from '@hugeicons/core-free-icons/MoreHorizontalIcon';
 import Note01Icon from '@hugeicons/core-free-icons/Note01Icon';
 import Notification01Icon from '@hugeicons/core-free-icons/Notification01Icon';
 import PauseIcon from '@hugeicons/core-free-icons/PauseIcon';
@@ -103,7 +102,6 @@ export const ICONS = {
   microphone: Mic01Icon,
   minus: MinusSignIcon,
   moon: Moon02Icon,
-  more: MoreHorizontalIcon,
   note: Note01Icon,
   offline: WifiOff01Icon,
   pause: PauseIcon,
