@@ -21,6 +21,7 @@ test('sync set-up', async ({ app }) => {
   await app.getButton('sync.join.title').click();
   await app.capture('sync-join');
   await flows.submitSyncCode(app, '7K2M 9QXD 4TBW H6RN 3FZC 8VJP 5GYE 1A0S');
+  await expect(app.getText('sync.errors.invalid_checksum')).toBeInViewport();
   await app.capture('sync-join-typo');
   await app.getButton('common.back').click();
   await app.runInApp(({ authentication }) => authentication.setHasPasscode(false));
@@ -67,6 +68,8 @@ test('sync management', async ({ app, page, createDevice }) => {
   await flows.joinSync(app, await flows.startSync(tablet));
   await expect(app.getText('sync.devices.other')).toBeVisible();
   await app.capture('sync-on');
+  await app.getText('sync.retention').evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await app.capture('sync-devices');
   await app.getButton('common.back').click();
   await app.capture('sync-settings-row');
   await flows.getRow(app, 'sync.title').click();
@@ -79,6 +82,10 @@ test('sync management', async ({ app, page, createDevice }) => {
   await app.capture('sync-off-with-code');
   await app.getButton('sync.deletion.title').click();
   await captureSheet(app, 'sync-delete-cloud-copy');
+  await app.getButton('sync.setup.newCode').click();
+  await flows.acknowledgeSyncCode(app);
+  await flows.getRow(app, 'sync.deletion.previousTitle').click();
+  await captureSheet(app, 'sync-delete-previous-copies');
 
   await app.setOnline(false);
   await flows.deleteAllData(app);
@@ -86,12 +93,20 @@ test('sync management', async ({ app, page, createDevice }) => {
   await app.capture('sync-pending-deletion');
   await app.setOnline(true);
   await expect(app.getText('sync.deletion.pendingTitle')).toBeHidden();
+});
 
-  await tablet.getButton('sync.status.syncNow').click();
-  await expect(tablet.getText('sync.stopped.title')).toBeVisible();
-  await tablet.capture('sync-stopped');
-  await tablet.getButton('sync.stopped.delete').click();
-  await tablet.capture('sync-stopped-confirmation');
+test('sync stopped by another device', async ({ app, page }) => {
+  await app.launch();
+  await flows.openSyncScreen(app);
+  await flows.startSync(app);
+  await page.route(`${stack.apiUrl}/sync/reports*`, (route) =>
+    route.fulfill({ status: 410, json: { code: 'sync_group_deleted' } }),
+  );
+  await app.getButton('sync.status.syncNow').click();
+  await expect(app.getText('sync.stopped.title')).toBeVisible();
+  await app.capture('sync-stopped');
+  await app.getButton('sync.stopped.delete').click();
+  await app.capture('sync-stopped-confirmation');
 });
 
 test('sync with unreadable credentials', async ({ app }) => {

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { useCore } from '../../core/CoreContext';
 import { normalizeSyncCode, parseSyncCode, SYNC_CODE_LENGTH } from '../../core/sync/syncCode';
@@ -17,9 +18,16 @@ export function JoinScreen({ navigation }) {
   const { sync } = useCore();
   const [text, setText] = useState('');
   const [errorMessage, setErrorMessage] = useState(null);
+  const scrollRef = useRef(null);
   const { authenticateUser, noPasscodeSheet } = useDeviceAuthentication();
-  const { runCommand, isBusy } = useSyncCommand(setErrorMessage);
+  const { runCommand, isBusy } = useSyncCommand(showError);
   useAnnouncement(errorMessage);
+
+  /** On a small screen or with large text, the footer would cover the message. */
+  function showError(message) {
+    setErrorMessage(message);
+    scrollRef.current?.scrollToEnd();
+  }
 
   function changeText(nextText) {
     setText(nextText);
@@ -27,9 +35,13 @@ export function JoinScreen({ navigation }) {
   }
 
   function submitCode() {
+    Keyboard.dismiss();
     const { code, errorCode } = parseSyncCode(text);
-    setErrorMessage(errorCode ? t(getErrorKey(errorCode)) : null);
-    if (errorCode) return;
+    if (errorCode) {
+      showError(t(getErrorKey(errorCode)));
+      return;
+    }
+    setErrorMessage(null);
     runCommand(async () => {
       if (!(await authenticateUser())) return;
       await sync.joinGroup(code);
@@ -39,6 +51,7 @@ export function JoinScreen({ navigation }) {
 
   return (
     <Screen
+      scrollRef={scrollRef}
       title={t('sync.join.title')}
       footer={<Button label={t('sync.join.submit')} isBusy={isBusy} onPress={submitCode} />}
     >

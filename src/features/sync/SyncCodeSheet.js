@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Sheet } from '../../components/Sheet';
 import { useServices } from '../../core/CoreContext';
 import { splitSyncCode } from '../../core/sync/syncCode';
@@ -7,26 +6,28 @@ import { Banner } from '../../ui/Banner';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Paragraph } from '../../ui/Paragraph';
+import { Inline } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useToast } from '../../ui/Toast';
-import { SPACING } from '../../ui/tokens';
 
-const MIN_FOUR_COLUMN_WIDTH = 375;
+const BLOCKS_PER_LINE = 4;
 
+/** Set like running text: in aligned columns, people could copy the blocks downwards. */
 function SyncCodeCard({ blocks }) {
-  const { width, fontScale } = useWindowDimensions();
-  const blockStyle = { width: width / fontScale >= MIN_FOUR_COLUMN_WIDTH ? '25%' : '50%' };
+  const lines = [blocks.slice(0, BLOCKS_PER_LINE), blocks.slice(BLOCKS_PER_LINE)];
   // Screen readers spell separated characters instead of pronouncing a block as a word.
   const spelledCode = blocks.map((block) => [...block].join(' ')).join(', ');
   return (
     <Card accessible role="img" aria-label={spelledCode} testID="syncCode">
-      <View style={styles.grid}>
-        {blocks.map((block, index) => (
-          <Text key={index} variant="title" align="center" style={[styles.block, blockStyle]}>
-            {block}
-          </Text>
-        ))}
-      </View>
+      {lines.map((lineBlocks, lineIndex) => (
+        <Inline key={lineIndex} gap="md" justify="center" wraps>
+          {lineBlocks.map((block, blockIndex) => (
+            <Text key={blockIndex} variant="title">
+              {block}
+            </Text>
+          ))}
+        </Inline>
+      ))}
     </Card>
   );
 }
@@ -55,8 +56,3 @@ export function SyncCodeSheet({ code, onClose }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
-  block: { letterSpacing: 1 },
-});
