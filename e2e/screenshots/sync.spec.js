@@ -102,7 +102,9 @@ test('sync stopped by another device', async ({ app, page }) => {
   await page.route(`${stack.apiUrl}/sync/reports*`, (route) =>
     route.fulfill({ status: 410, json: { code: 'sync_group_deleted' } }),
   );
-  await app.getButton('sync.status.syncNow').click();
+  // Unlike "Sync now", a reconnection starts a run even when one is still active.
+  await app.setOnline(false);
+  await app.setOnline(true);
   await expect(app.getText('sync.stopped.title')).toBeVisible();
   await app.capture('sync-stopped');
   await app.getButton('sync.stopped.delete').click();
