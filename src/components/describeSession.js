@@ -16,6 +16,9 @@ export function formatDuration(durationSec, t) {
   return t(parts.seconds === 0 ? 'tools.duration.minutes' : 'tools.duration.minutesAndSeconds', parts);
 }
 
+export const hasBothRatings = ({ intensityBefore, intensityAfter }) =>
+  Number.isFinite(intensityBefore) && Number.isFinite(intensityAfter);
+
 function describeIntensity(labelKey, value, t) {
   return { label: t(labelKey), text: Number.isFinite(value) && t('tools.intensity.value', { value }) };
 }
@@ -23,6 +26,8 @@ function describeIntensity(labelKey, value, t) {
 const describeBefore = (session, t) =>
   describeIntensity('tools.intensity.before', session.intensityBefore, t);
 const describeAfter = (session, t) => describeIntensity('tools.intensity.after', session.intensityAfter, t);
+
+const hasText = ({ text }) => text && !isBlank(text);
 
 const DESCRIBERS = {
   breathing: (session, t) => [
@@ -89,5 +94,10 @@ const DESCRIBERS = {
  * Blank text and missing ratings are omitted, and labels can repeat.
  */
 export function describeSession(session, t, formatters) {
-  return DESCRIBERS[session.kind](session, t, formatters).filter(({ text }) => text && !isBlank(text));
+  return DESCRIBERS[session.kind](session, t, formatters).filter(hasText);
+}
+
+/** Like `describeSession`, but reads nothing from `payload` or `outcome`, where the user's own words are. */
+export function describeRatings(session, t) {
+  return [describeBefore(session, t), describeAfter(session, t)].filter(hasText);
 }

@@ -1,4 +1,4 @@
-import { describeSession, formatDuration } from '../../../components/describeSession';
+import { describeRatings, describeSession, formatDuration } from '../../../components/describeSession';
 import { describeSubscales, getScoreLevel } from '../../../core/assessments/results';
 import { loadQuestionBank } from '../../../locales/loadQuestionBank';
 import { html } from './html';
@@ -33,16 +33,6 @@ function renderAttempt(attempt, { t, formatters, language }) {
       ${describeSubscales(attempt, bank).map(renderSubscale)}
     </table>
   </div>`;
-}
-
-/** Reads nothing from `payload` or `outcome`, where the user's own words are. */
-function describeRatings({ intensityBefore, intensityAfter }, t) {
-  return Object.entries({ before: intensityBefore, after: intensityAfter })
-    .filter(([, value]) => Number.isFinite(value))
-    .map(([name, value]) => ({
-      label: t(`tools.intensity.${name}`),
-      text: t('tools.intensity.value', { value }),
-    }));
 }
 
 function renderSession(session, includesText, { t, formatters }) {

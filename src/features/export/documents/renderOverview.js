@@ -1,3 +1,4 @@
+import { hasBothRatings } from '../../../components/describeSession';
 import { html } from './html';
 
 const listDistinctValues = (records, fieldName) => [...new Set(records.map((record) => record[fieldName]))];
@@ -21,10 +22,7 @@ function renderTable(headings, rows) {
 
 /** Only sessions with both ratings count, so a missing one is never averaged as zero. */
 function describeAverageIntensity(sessions, t) {
-  const ratedSessions = sessions.filter(
-    ({ intensityBefore, intensityAfter }) =>
-      Number.isFinite(intensityBefore) && Number.isFinite(intensityAfter),
-  );
+  const ratedSessions = sessions.filter(hasBothRatings);
   if (ratedSessions.length === 0) return t('tools.intensity.unrated');
   const getAverage = (fieldName) =>
     Math.round(ratedSessions.reduce((sum, session) => sum + session[fieldName], 0) / ratedSessions.length);

@@ -1,12 +1,12 @@
+import { hasBothRatings } from '../../../components/describeSession';
 import { addLocalDays } from '../../../core/utilities/localDate';
 
-const getDayStart = (today, offset) => addLocalDays(today, offset);
 const getMonthStart = (today, offset) => new Date(today.getFullYear(), today.getMonth() + offset, 1);
 
 /** Each period ends today, and is divided into local days or months. */
 export const PERIODS = {
-  week: { bucketCount: 7, getBucketStart: getDayStart, dateFormat: 'shortDay' },
-  month: { bucketCount: 30, getBucketStart: getDayStart, dateFormat: 'shortDay' },
+  week: { bucketCount: 7, getBucketStart: addLocalDays, dateFormat: 'shortDay' },
+  month: { bucketCount: 30, getBucketStart: addLocalDays, dateFormat: 'shortDay' },
   year: { bucketCount: 12, getBucketStart: getMonthStart, dateFormat: 'monthWithYear' },
 };
 
@@ -21,9 +21,6 @@ function getMean(values) {
   if (numbers.length === 0) return null;
   return Math.round(numbers.reduce((sum, value) => sum + value, 0) / numbers.length);
 }
-
-const hasBothRatings = (summary) =>
-  Number.isFinite(summary.intensityBefore) && Number.isFinite(summary.intensityAfter);
 
 /** Sessions with both ratings take precedence, so that a drawn change compares the same sessions. */
 function summarizeBucket(startDate, summaries) {

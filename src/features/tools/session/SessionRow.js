@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDuration } from '../../../components/describeSession';
+import { formatDuration, hasBothRatings } from '../../../components/describeSession';
 import { TOOL_KINDS } from '../../../components/toolKinds';
 import { useFormatters } from '../../../core/i18n/useFormatters';
 import { getSessionState } from '../../../core/reminders/reviewDates';
@@ -16,12 +16,9 @@ export function describeOpenState({ kind, reviewDate }, state, t, { formatDay })
   return t('tools.states.waiting', { date: formatDay(fromLocalDateKey(reviewDate)) });
 }
 
-function describeResult(
-  { intensityBefore: before, intensityAfter: after, completedCycleCount, durationSec },
-  t,
-) {
-  if (Number.isFinite(before) && Number.isFinite(after))
-    return t('tools.intensity.change', { before, after });
+function describeResult(summary, t) {
+  const { intensityBefore: before, intensityAfter: after, completedCycleCount, durationSec } = summary;
+  if (hasBothRatings(summary)) return t('tools.intensity.change', { before, after });
   if (completedCycleCount > 0) return t('tools.breathing.cycleCount', { count: completedCycleCount });
   return formatDuration(durationSec, t);
 }

@@ -56,7 +56,7 @@ function ReviewForm({ record }) {
   }
 
   const renderQuote = (name) => (
-    <QuoteCard label={t(`tools.realityTest.${name}`)} text={record.payload[name]} color="violet" />
+    <QuoteCard label={t(`tools.realityTest.${name}`)} text={record.payload[name]} />
   );
 
   return (

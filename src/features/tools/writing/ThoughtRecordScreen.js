@@ -7,6 +7,7 @@ import { Intro } from '../../../ui/Intro';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { FILL, Inline } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
+import { useTheme } from '../../../ui/theme';
 import { SPACING } from '../../../ui/tokens';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { IntensitySlider } from '../IntensitySlider';
@@ -67,6 +68,7 @@ function StepRating({ editor, ratingIndex }) {
 
 function ThoughtRecordForm({ editor }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const closeForm = useCloseForm();
   const scrollRef = useRef(null);
   const [isValidated, setIsValidated] = useState(false);
@@ -107,15 +109,16 @@ function ThoughtRecordForm({ editor }) {
   return (
     <ToolScreen kind="thought_record" scrollRef={scrollRef} footer={footer}>
       <Inline gap="md" style={{ paddingHorizontal: SPACING.sm }}>
-        <ProgressBar fraction={(stepIndex + 1) / STEPS.length} style={FILL} />
+        <ProgressBar
+          fraction={(stepIndex + 1) / STEPS.length}
+          style={[FILL, { backgroundColor: colors.card }]}
+        />
         <Text variant="label" color="textSecondary">
           {stepLabel}
         </Text>
       </Inline>
       <Intro title={title} message={t(`tools.thoughtRecord.steps.${step.name}.message`)} />
-      {Boolean(thought) && (
-        <QuoteCard label={t('tools.thoughtRecord.fields.thought')} text={thought} color="primary" />
-      )}
+      {Boolean(thought) && <QuoteCard label={t('tools.thoughtRecord.fields.thought')} text={thought} />}
       {step.fieldNames.map((name) => (
         <PayloadField
           key={name}
