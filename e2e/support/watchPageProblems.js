@@ -11,6 +11,8 @@ const ALLOWED_MESSAGE_PATTERNS = [
   /`useNativeDriver` is not supported/,
   // The browser build of the bottom sheet looks up its scroll view after a screen unmounted it.
   /could not find scrollable ref!/,
+  // Reanimated's development build reports the Reduce Motion setting when it loads.
+  /Reduced motion setting is enabled on this device/,
   // Chromium's software WebGL reports on Skia's drawing.
   /GL Driver Message .*GPU stall due to ReadPixels/,
 ];
