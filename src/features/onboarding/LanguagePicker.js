@@ -18,7 +18,7 @@ export function LanguagePicker({ label }) {
   const unselectedStyle = { backgroundColor: colors.card, borderColor: colors.divider };
 
   return (
-    <Inline role="radiogroup" aria-label={label} justify="center" wraps>
+    <Inline role="radiogroup" aria-label={label} justify="center" wraps style={styles.picker}>
       {LANGUAGES.map((language) => {
         const isSelected = language === selectedLanguage;
         return (
@@ -43,6 +43,7 @@ export function LanguagePicker({ label }) {
 }
 
 const styles = StyleSheet.create({
+  picker: { width: '100%', maxWidth: 400, alignSelf: 'center' },
   pill: {
     minHeight: MIN_TARGET_SIZE,
     maxWidth: '100%',
