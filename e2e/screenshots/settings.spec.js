@@ -65,7 +65,9 @@ test('paywall', async ({ app }) => {
   await app.capture('paywall-nothing-to-restore');
   await app.runInApp(({ billing }) => billing.grantTrial());
   await app.capture('paywall-subscribed');
+  await app.getButton('common.done').click();
   await app.runInApp(({ billing }) => billing.expire());
+  await getRow(app, 'settings.plan.ended').click();
   await app.capture('paywall-ended');
   await app.runInApp(({ billing }) => billing.setNextOutcome(new Promise(() => {})));
   await app.getButton('paywall.subscribe').click();

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useBottomMargin } from '../../components/ScreenFrame';
@@ -8,11 +8,34 @@ import { useCore } from '../../core/CoreContext';
 import { Background } from '../../ui/Background';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
-import { CONTENT_COLUMN, GUTTER, SPACING } from '../../ui/tokens';
+import { Icon } from '../../ui/Icon';
+import { Column } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { createThemedStyles } from '../../ui/theme';
+import { CONTENT_COLUMN, GUTTER, RADII, SPACING } from '../../ui/tokens';
+
+/** No `EmptyState`, whose chat bubbles would hint at what the app is for. */
+function LockMessage({ message }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Column gap="sm" align="center" style={styles.message}>
+      <View style={styles.badge}>
+        <Icon name="lock" size={40} color="primary" />
+      </View>
+      <Text role="heading" variant="title" align="center">
+        {t('lock.title')}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {message}
+      </Text>
+    </Column>
+  );
+}
 
 export function LockScreen() {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { lock } = useCore();
   const paddingTop = useSafeAreaInsets().top;
   const paddingBottom = useBottomMargin();
@@ -29,11 +52,7 @@ export function LockScreen() {
   return (
     <Background>
       <ScrollView contentContainerStyle={[styles.content, { paddingTop, paddingBottom }]}>
-        <EmptyState
-          icon="lock"
-          title={t('lock.title')}
-          message={t(hasReadFailed ? 'lock.readFailed' : 'lock.message')}
-        />
+        <LockMessage message={t(hasReadFailed ? 'lock.readFailed' : 'lock.message')} />
         {lastResult === 'failed' && <Banner icon="alert" color="moderate" message={t('lock.failed')} />}
         {hasReadFailed ? (
           <Button label={t('common.retry')} icon="refresh" onPress={lock.retryRead} />
@@ -45,6 +64,13 @@ export function LockScreen() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ tints }) => ({
   content: { ...CONTENT_COLUMN, flexGrow: 1, gap: SPACING.md, paddingHorizontal: GUTTER },
-});
+  message: { flexGrow: 1, justifyContent: 'center', padding: SPACING.xl },
+  badge: {
+    marginBottom: SPACING.md,
+    padding: SPACING.xxl,
+    borderRadius: RADII.pill,
+    backgroundColor: tints.primary,
+  },
+}));
