@@ -22,6 +22,14 @@ test('first visit', async ({ app }) => {
   await app.capture('family-lapsed');
 });
 
+test('storage failure', async ({ app }) => {
+  await app.launch({ records: { maps: createSampleMapRecords() } });
+  await app.runInApp(({ storage }) => storage.failReads(new Error('Storage is unreadable')));
+  await app.openTab('family');
+  await expect(app.getButton('common.retry')).toBeVisible();
+  await app.capture('family-load-error');
+});
+
 test('map and figures', async ({ app }) => {
   const family = await openSampleMap(app);
   await family.selectOption('family.levels.transgenerational.shortName');
@@ -59,7 +67,9 @@ test('maps', async ({ app }) => {
 test('sixty figures', async ({ app }) => {
   await openSampleMap(app, { figureCount: 60 });
   await app.capture('family-full');
-  await app.getButton('family.canvas.zoomOut').click();
+  const zoomOutButton = app.getButton('family.canvas.zoomOut');
+  // A tablet already shows the whole map.
+  if (await zoomOutButton.isEnabled()) await zoomOutButton.click();
   await app.getButton('family.figure.add').click();
   await app.capture('family-full-limit');
 });
@@ -112,10 +122,10 @@ test('history', async ({ app, page }) => {
   await app.getButton('common.back').click();
   await app.getButton('family.history.compare').click();
   await page.getByRole('checkbox').nth(0).click();
-  await page.getByRole('checkbox').nth(3).click();
   await app.capture('family-history-select');
+  await page.getByRole('checkbox').nth(3).click();
   await app.getButton('family.history.compare').click();
   await app.capture('family-comparison');
-  await app.getText('family.comparison.changed').last().hover();
+  await page.getByText('Józef').last().hover();
   await app.capture('family-comparison-figures');
 });

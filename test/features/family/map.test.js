@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createSampleMapRecords } from '../../../dev/samples/maps';
 import { enterText, pressControl, t } from '../../support/renderApp';
 import { openFamilyTab } from './support';
@@ -82,6 +83,16 @@ describe('figures', () => {
     expect(readRecords('figure')).toEqual([]);
   });
 
+  test('an error is gone when the sheet opens again', async () => {
+    await openFamilyTab();
+    await enterNewFigure(' ');
+    await pressControl(t('common.save'));
+    await pressControl(t('common.close'));
+    await pressControl(/^Lucía,/);
+    await screen.findByDisplayValue('Lucía');
+    expect(screen.queryAllByText(t('family.figure.errors.nameRequired'))).toEqual([]);
+  });
+
   test('a double tap on Save adds one figure', async () => {
     const { readRecords } = await openFamilyTab({ figureCount: 0 });
     await enterNewFigure(' Ada  Nowak ');
@@ -98,7 +109,9 @@ describe('figures', () => {
     await enterNewFigure('Ada');
     services.storage.failWrites(new Error('Storage is full'));
     await pressControl(t('common.save'));
-    expect(screen.getByText(t('common.saveFailed'))).toBeOnTheScreen();
+    // The sheet's mock makes the modal dialog a sibling of the toast, which queries then treat as hidden.
+    expect(screen.getByText(t('common.saveFailed'), { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(t('common.saveFailed'));
     expect(screen.getByDisplayValue('Ada')).toBeOnTheScreen();
   });
 

@@ -24,7 +24,7 @@ export function FigureAvatar({ figure, size = 40 }) {
   return (
     <View aria-hidden style={{ width: size, height: size }}>
       <View style={[styles.circle, styles.avatar, isSelf && styles.self, excluded && styles.excluded]}>
-        <Text weight="bold" color={isSelf && !excluded ? 'onPrimary' : 'text'} allowFontScaling={false}>
+        <Text weight="bold" color={isSelf && !excluded ? 'onPrimary' : 'text'} maxFontSizeMultiplier={1}>
           {getInitial(name)}
         </Text>
       </View>

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../../components/TextField';
 import { useDraft } from '../../../core/drafts/useDraft';
-import { Button, ButtonRow } from '../../../ui/Button';
+import { Button } from '../../../ui/Button';
 import { Footnote } from '../../../ui/Footnote';
 import { RowGroup, SwitchRow } from '../../../ui/Row';
+import { Column } from '../../../ui/Stack';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { FIGURE_MAX_LENGTHS } from '../model/constants';
 import { MARKS } from '../model/figureFields';
 import { GenerationPicker } from './GenerationPicker';
 import { PositionControl } from './PositionControl';
-import { useFigureForm } from './useFigureForm';
 
 function useFieldValue(form, name) {
   return useDraft(form.draftKey, (draft) => draft?.[name] ?? form.initialValues[name]);
@@ -46,12 +46,10 @@ function DiscardButton({ form }) {
   return <Button label={t('family.figure.discard')} variant="text" isSmall onPress={form.discardChanges} />;
 }
 
-export function FigureForm({ mapId, figure, onDone }) {
+/** `form` is the result of `useFigureForm`. */
+export function FigureForm({ form, figure }) {
   const { t } = useTranslation();
-  const form = useFigureForm({ mapId, figure, onDone });
   const generation = useFieldValue(form, 'generation');
-  const errorMessage = form.errorCode && t(`family.figure.errors.${form.errorCode}`);
-  useAnnouncement(errorMessage);
 
   return (
     <>
@@ -61,7 +59,7 @@ export function FigureForm({ mapId, figure, onDone }) {
         placeholder={t('family.figure.namePlaceholder')}
         autoCapitalize="words"
         autoCorrect={false}
-        error={form.errorCode === 'nameRequired' && errorMessage}
+        error={form.errorCode === 'nameRequired' && t('family.figure.errors.nameRequired')}
       />
       <FigureTextField form={form} name="role" placeholder={t('family.figure.rolePlaceholder')} />
       <GenerationPicker value={generation} onChange={(value) => form.setField('generation', value)} />
@@ -71,25 +69,34 @@ export function FigureForm({ mapId, figure, onDone }) {
         ))}
       </RowGroup>
       <FigureTextField form={form} name="note" multiline minHeight={44} />
-      {/* The field at fault may have scrolled out of view. */}
+      {figure?.generation === generation && <PositionControl figure={figure} />}
+      {figure && (
+        <Button
+          label={t('family.figure.delete')}
+          variant="tinted"
+          color="danger"
+          isSmall
+          onPress={form.deleteFigure}
+        />
+      )}
+      <DiscardButton form={form} />
+    </>
+  );
+}
+
+/** Repeats the error, since the field at fault may have scrolled out of view. */
+export function FigureFormFooter({ form }) {
+  const { t } = useTranslation();
+  const errorMessage = form.errorCode && t(`family.figure.errors.${form.errorCode}`);
+  useAnnouncement(errorMessage);
+  return (
+    <Column gap="sm">
       {errorMessage && (
         <Footnote icon="alert" color="danger">
           {errorMessage}
         </Footnote>
       )}
-      <ButtonRow>
-        {figure && (
-          <Button
-            label={t('family.figure.delete')}
-            variant="tinted"
-            color="danger"
-            onPress={form.deleteFigure}
-          />
-        )}
-        <Button label={t('common.save')} onPress={form.saveFigure} />
-      </ButtonRow>
-      <DiscardButton form={form} />
-      {figure?.generation === generation && <PositionControl figure={figure} />}
-    </>
+      <Button label={t('common.save')} onPress={form.saveFigure} />
+    </Column>
   );
 }

@@ -4,16 +4,18 @@ import { Sheet } from '../../../components/Sheet';
 import { useRecord } from '../../../core/records/useRecord';
 import { Paragraph } from '../../../ui/Paragraph';
 import { COLLECTION } from '../model/mapRecords';
-import { FigureForm } from './FigureForm';
+import { FigureForm, FigureFormFooter } from './FigureForm';
+import { useFigureForm } from './useFigureForm';
 
 /** Edits the figure `figureId`, or adds one without it. */
 export function FigureSheet({ isOpen, mapId, figureId, onClose }) {
   const { t } = useTranslation();
   const { record, status, retry } = useRecord(COLLECTION, figureId);
+  const form = useFigureForm({ mapId, figure: record, onClose });
+  const isEditable = !figureId || Boolean(record);
 
   function renderContent() {
-    if (!figureId || record)
-      return <FigureForm key={figureId} mapId={mapId} figure={record} onDone={onClose} />;
+    if (isEditable) return <FigureForm key={figureId} form={form} figure={record} />;
     if (status === 'error') return <LoadError onRetry={retry} />;
     return <Paragraph>{t('common.missingMessage')}</Paragraph>;
   }
@@ -22,7 +24,8 @@ export function FigureSheet({ isOpen, mapId, figureId, onClose }) {
     <Sheet
       isOpen={isOpen && status !== 'loading'}
       title={t(figureId ? 'family.figure.edit' : 'family.figure.add')}
-      onClose={onClose}
+      footer={isEditable && <FigureFormFooter form={form} />}
+      onClose={form.closeForm}
     >
       {renderContent()}
     </Sheet>

@@ -10,7 +10,7 @@ import { addFigure, COLLECTION, restoreFigure, updateFigure } from '../model/map
 import { useFigureLimitToast } from '../useFigureLimitToast';
 
 /** Edits `figure`, or a new one without it. The draft holds only the fields that the user changed. */
-export function useFigureForm({ mapId, figure, onDone }) {
+export function useFigureForm({ mapId, figure, onClose }) {
   const { t } = useTranslation();
   const { records, drafts } = useCore();
   const runStorageAction = useStorageAction();
@@ -27,7 +27,12 @@ export function useFigureForm({ mapId, figure, onDone }) {
   }
 
   function closeForm() {
-    onDone();
+    setErrorCode(null);
+    onClose();
+  }
+
+  function closeAndRemoveDraft() {
+    closeForm();
     drafts.remove(draftKey);
   }
 
@@ -41,11 +46,11 @@ export function useFigureForm({ mapId, figure, onDone }) {
       figure ? updateFigure(records, figure, fields) : addFigure(records, mapId, fields),
     );
     if (result === false) showFigureLimit();
-    if (result) closeForm();
+    if (result) closeAndRemoveDraft();
   }
 
   async function deleteFigure() {
-    onDone();
+    closeForm();
     if (!(await runStorageAction(() => records.remove(COLLECTION, figure.id)))) return;
     showToast({
       icon: 'delete',
@@ -62,7 +67,8 @@ export function useFigureForm({ mapId, figure, onDone }) {
     initialValues,
     errorCode,
     setField,
-    discardChanges: closeForm,
+    closeForm,
+    discardChanges: closeAndRemoveDraft,
     saveFigure: () => runExclusively(saveFigure),
     deleteFigure: () => runExclusively(deleteFigure),
   };

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { RecordStateScreen } from '../../../components/LoadStates';
 import { Screen } from '../../../components/Screen';
 import { useFormatters } from '../../../core/i18n/useFormatters';
@@ -7,7 +8,7 @@ import { Banner } from '../../../ui/Banner';
 import { Card, Divider } from '../../../ui/Card';
 import { Row, RowGroup } from '../../../ui/Row';
 import { SectionTitle } from '../../../ui/SectionTitle';
-import { Column, FILL, Inline } from '../../../ui/Stack';
+import { Column, Inline } from '../../../ui/Stack';
 import { Tag } from '../../../ui/Tag';
 import { Text } from '../../../ui/Text';
 import { ORDER_STYLES } from '../appearance';
@@ -19,7 +20,7 @@ function SnapshotHeading({ label, snapshot }) {
   const { t } = useTranslation();
   const { formatDay, formatDate } = useFormatters();
   return (
-    <Card accessible gap="xs" style={FILL}>
+    <Card accessible gap="xs" style={styles.heading}>
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
@@ -80,7 +81,7 @@ export function ComparisonScreen({ route }) {
   const [earlier, later] = sources.map(({ record }) => record);
   return (
     <Screen title={title}>
-      <Inline align="stretch">
+      <Inline align="stretch" wraps>
         <SnapshotHeading label={t('family.comparison.earlier')} snapshot={earlier} />
         <SnapshotHeading label={t('family.comparison.later')} snapshot={later} />
       </Inline>
@@ -102,3 +103,5 @@ export function ComparisonScreen({ route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ heading: { flexGrow: 1, maxWidth: '100%' } });

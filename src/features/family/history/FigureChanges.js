@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../ui/Card';
 import { Row, RowGroup } from '../../../ui/Row';
+import { Column, Inline } from '../../../ui/Stack';
 import { Tag } from '../../../ui/Tag';
 import { Text } from '../../../ui/Text';
 import { listFigureDetails } from '../figure/describeFigure';
@@ -24,24 +25,27 @@ export function FigureChanges({ earlierFigures, laterFigures }) {
   const { t } = useTranslation();
   const { added, removed, changed } = compareFigures(earlierFigures, laterFigures);
 
-  const renderRow = (kind, figure, subtitle = listFigureDetails(t, figure).join(' · ')) => (
-    <Row
-      key={figure.id}
-      leading={<FigureAvatar figure={figure} />}
-      title={figure.name}
-      subtitle={subtitle}
-      trailing={<Tag text={t(`family.comparison.${kind}`)} color={COLORS_BY_KIND[kind]} />}
-    />
+  const renderRow = (figure, subtitle = listFigureDetails(t, figure).join(' · ')) => (
+    <Row key={figure.id} leading={<FigureAvatar figure={figure} />} title={figure.name} subtitle={subtitle} />
   );
-  const rows = [
-    ...added.map((figure) => renderRow('added', figure)),
-    ...removed.map((figure) => renderRow('removed', figure)),
-    ...changed.map(({ before, after, fields }) =>
-      renderRow('changed', after, fields.map((field) => describeChange(t, field, before, after)).join('\n')),
+  const groups = Object.entries({
+    added: added.map((figure) => renderRow(figure)),
+    removed: removed.map((figure) => renderRow(figure)),
+    changed: changed.map(({ before, after, fields }) =>
+      renderRow(after, fields.map((field) => describeChange(t, field, before, after)).join('\n')),
     ),
-  ];
+  }).filter(([, rows]) => rows.length > 0);
 
-  if (rows.length > 0) return <RowGroup>{rows}</RowGroup>;
+  if (groups.length > 0) {
+    return groups.map(([kind, rows]) => (
+      <Column key={kind} gap="sm">
+        <Inline>
+          <Tag text={t(`family.comparison.${kind}`)} color={COLORS_BY_KIND[kind]} />
+        </Inline>
+        <RowGroup>{rows}</RowGroup>
+      </Column>
+    ));
+  }
   return (
     <Card>
       <Text color="textSecondary">{t('family.comparison.noFigureChanges')}</Text>

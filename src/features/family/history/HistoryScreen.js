@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListScreen } from '../../../components/ListScreen';
 import { useFormatters } from '../../../core/i18n/useFormatters';
@@ -17,6 +17,7 @@ export function HistoryScreen({ navigation, route }) {
   const source = useMapChildren(route.params.mapId, 'snapshot');
   const snapshots = source.children;
   const [level, setLevel] = useState(route.params.level);
+  const listRef = useRef(null);
   // Null unless the user is choosing two snapshots to compare.
   const [selectedIds, setSelectedIds] = useState(null);
   const selectedSnapshots = selectedIds ? snapshots.filter(({ id }) => selectedIds.includes(id)) : [];
@@ -53,7 +54,13 @@ export function HistoryScreen({ navigation, route }) {
     );
   }
 
-  const startComparison = () => (snapshots.length === 2 ? openComparison(snapshots) : setSelectedIds([]));
+  function startComparison() {
+    if (snapshots.length === 2) return openComparison(snapshots);
+    setSelectedIds([]);
+    // The instruction replaces the taller chart, and would be above the visible part.
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }
+
   const header = selectedIds ? (
     <SectionTitle
       title={t('family.history.chooseTwo')}
@@ -75,6 +82,7 @@ export function HistoryScreen({ navigation, route }) {
       title={t('family.history.title')}
       source={source}
       items={snapshots}
+      listRef={listRef}
       renderRow={renderRow}
       header={snapshots.length > 0 && header}
       empty={
