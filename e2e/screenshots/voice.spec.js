@@ -63,6 +63,17 @@ test('failures', async ({ app }, testInfo) => {
   await app.capture('voice-denied');
 });
 
+test('speech output failure', async ({ app }) => {
+  await launchApp(app);
+  await app.runInApp(({ speechSynthesis }) => {
+    speechSynthesis.speak = () => Promise.reject(new Error('No speech engine is installed'));
+  });
+  await app.getButton('common.openVoiceChat').click();
+  await sendTurn(app, 'My sister cancelled again');
+  await expect(app.getText('voice.playbackFailed.title')).toBeVisible();
+  await app.capture('voice-playback-failed');
+});
+
 test('crisis and long transcripts', async ({ app }) => {
   await launchApp(app);
   await app.getButton('common.openVoiceChat').click();

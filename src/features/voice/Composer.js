@@ -8,18 +8,18 @@ import { RemainingTurns } from './RemainingTurns';
 import { isSendable } from './useConversation';
 
 /** It lies in the scrolling content, because its notices and crisis card can be taller than a footer. */
-export function MessageField({ unsentStore, onFocus }) {
+export function MessageField({ unsentStore, scrollIntoView }) {
   const { t } = useTranslation();
   const text = useStore(unsentStore);
   return (
-    <View style={styles.field}>
+    <View style={styles.field} onLayout={scrollIntoView}>
       <TextField
         label={t('voice.messageLabel')}
         isLabelHidden
         placeholder={t('voice.placeholder')}
         multiline
         autoFocus
-        onFocus={onFocus}
+        onFocus={scrollIntoView}
         minHeight={56}
         maxHeight={180}
         maxLength={VOICE_MAX_LENGTH}

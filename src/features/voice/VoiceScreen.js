@@ -92,7 +92,7 @@ export function VoiceScreen() {
         <RecognitionNotice recognition={recorder.recognition} />
       </Column>
       {!hasMessages && <Introduction />}
-      {isTyping && <MessageField unsentStore={unsentStore} onFocus={scrollToEnd} />}
+      {isTyping && <MessageField unsentStore={unsentStore} scrollIntoView={scrollToEnd} />}
       <LeaveConfirmation hasUnsentText={hasUnsentText} />
     </Screen>
   );

@@ -2,6 +2,8 @@ import { useWindowDimensions } from 'react-native';
 
 const SHORT_WINDOW_HEIGHT = 700;
 
+/** Large system text makes a window short too. */
 export function useIsShortWindow() {
-  return useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < SHORT_WINDOW_HEIGHT;
 }
