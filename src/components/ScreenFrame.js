@@ -16,7 +16,7 @@ const HEADER_TOP_PADDING = SPACING.sm;
 const HEADER_BOTTOM_PADDING = SPACING.lg;
 const FOOTER_TOP_PADDING = SPACING.lg;
 const ESTIMATED_FOOTER_HEIGHT = 52;
-const MAX_FOOTER_BANNER_FRACTION = 0.22;
+const MAX_FOOTER_BANNER_FRACTION = 0.25;
 
 /** The distance from the screen's bottom edge to the tab bar or a footer. */
 export function useBottomMargin() {
