@@ -42,7 +42,6 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         { name: '@hugeicons/core-free-icons', message: 'Import each icon by path: the root adds 5 MB.' },
-        { name: '@expo-google-fonts/urbanist', message: 'Import each font weight by path.' },
       ],
     },
   },

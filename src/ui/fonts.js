@@ -1,5 +1,5 @@
-import { Urbanist_500Medium } from '@expo-google-fonts/urbanist/500Medium';
-import { Urbanist_600SemiBold } from '@expo-google-fonts/urbanist/600SemiBold';
-import { Urbanist_700Bold } from '@expo-google-fonts/urbanist/700Bold';
-
-export const FONT_ASSETS = { Urbanist_500Medium, Urbanist_600SemiBold, Urbanist_700Bold };
+export const FONT_ASSETS = {
+  Urbanist_500Medium: require('../../assets/fonts/Urbanist_500Medium.ttf'),
+  Urbanist_600SemiBold: require('../../assets/fonts/Urbanist_600SemiBold.ttf'),
+  Urbanist_700Bold: require('../../assets/fonts/Urbanist_700Bold.ttf'),
+};
