@@ -38,7 +38,8 @@ test('map and figures', async ({ app }) => {
   await app.capture('family-figure-edit');
   await app.getButton('family.figure.delete').click();
   await app.capture('family-figure-deleted');
-  await app.getButton('family.figure.add').dispatchEvent('click');
+  await app.getButton('common.undo').click();
+  await app.getButton('family.figure.add').click();
   await app.getButton('family.figure.earlierGeneration').click();
   await app.getButton('common.save').click();
   await app.capture('family-figure-errors');
