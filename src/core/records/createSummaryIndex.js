@@ -32,7 +32,7 @@ export function createSummaryIndex(storage, collection) {
     const changedIds = new Set(records.map((record) => record.id));
     const changedSummaries = records
       .map((record) => createSummary(collection, record))
-      .filter((summary) => summary?.date.startsWith(month));
+      .filter((summary, index) => summary && getPartitionMonth(collection, records[index]) === month);
     const unchangedSummaries = summaries.filter((summary) => !changedIds.has(summary.id));
     partitions.set(month, [...changedSummaries, ...unchangedSummaries].sort(compareNewestFirst));
   }
@@ -51,13 +51,14 @@ export function createSummaryIndex(storage, collection) {
   async function rebuild() {
     const ids = await listStoredIds(storage, getRecordKey, collection);
     const { records } = await readRecords(storage, collection, ids);
-    const summaries = records.map((record) => createSummary(collection, record)).filter(Boolean);
-    const months = [...new Set([...(head?.months ?? []), ...summaries.map(({ date }) => date.slice(0, 7))])];
-    months.sort().reverse();
-    months.forEach((month) => partitions.set(month, []));
-    summaries
-      .sort(compareNewestFirst)
-      .forEach((summary) => partitions.get(summary.date.slice(0, 7)).push(summary));
+    const recordsByMonth = new Map(head?.months.map((month) => [month, []]));
+    for (const record of records.filter((candidate) => createSummary(collection, candidate))) {
+      const month = getPartitionMonth(collection, record);
+      if (!recordsByMonth.has(month)) recordsByMonth.set(month, []);
+      recordsByMonth.get(month).push(record);
+    }
+    const months = [...recordsByMonth.keys()].sort().reverse();
+    months.forEach((month) => mergeIntoPartition(month, [], recordsByMonth.get(month)));
     if (months.length > 0) await storage.multiSet(months.map(createPartitionEntry));
     await writeHead({ months, dirtyMonthsById: {} });
   }

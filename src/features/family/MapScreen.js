@@ -12,7 +12,7 @@ import { LevelStepper } from './LevelStepper';
 import { MapSheets } from './maps/MapSheets';
 import { LEVELS, MAX_FIGURE_COUNT } from './model/constants';
 import { useFigureLimitToast } from './useFigureLimitToast';
-import { useMapChildren } from './useMapSummaries';
+import { useFigures } from './useMapSummaries';
 
 // Below this window height, buttons under the canvas would be hidden by the tab bar.
 const MIN_REGULAR_HEIGHT = 720;
@@ -23,7 +23,7 @@ export function MapScreen({ map, maps }) {
   const requirePremium = useRequirePremium();
   const showFigureLimit = useFigureLimitToast();
   const mapId = map.id;
-  const { children: figures } = useMapChildren(mapId, 'figure');
+  const figures = useFigures(mapId);
   const [level, setLevel] = useState(LEVELS[0]);
   const [isListShown, setIsListShown] = useListPreference();
   const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;

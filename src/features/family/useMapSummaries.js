@@ -1,17 +1,11 @@
 import { useMemo } from 'react';
 import { useSummaries } from '../../core/records/useSummaries';
-import { COLLECTION, selectChildren } from './model/mapRecords';
+import { COLLECTION, selectFigures } from './model/mapRecords';
 
-/** Follows every summary of the collection, since a map is older than any page of its snapshots. */
-export function useMapSummaries() {
-  const { summaries, status, isComplete, retry } = useSummaries(COLLECTION, Infinity);
-  return { summaries, retry, status: status === 'ready' && !isComplete ? 'loading' : status };
-}
+/** Follows the first batch of summaries, which holds every map and figure, since those are pinned. */
+export const useMapSummaries = () => useSummaries(COLLECTION, 1);
 
-/** Adds `children` to `useMapSummaries`: the map's summaries of `type` (`figure` or `snapshot`). */
-export function useMapChildren(mapId, type) {
-  const source = useMapSummaries();
-  const { summaries } = source;
-  const children = useMemo(() => selectChildren(summaries, mapId, type), [summaries, mapId, type]);
-  return { ...source, children };
+export function useFigures(mapId) {
+  const { summaries } = useMapSummaries();
+  return useMemo(() => selectFigures(summaries, mapId), [summaries, mapId]);
 }

@@ -114,3 +114,16 @@ test('a snapshot keeps all of 120 figures with short texts', async () => {
   const { takeSnapshot } = await createSampleRepository(120);
   expect((await takeSnapshot()).figures).toHaveLength(120);
 });
+
+test.each([
+  ['a stored index', () => {}],
+  ['a rebuilt index', (storage) => storage.entries.set('index:maps', 'corrupt')],
+])('the first batch of %s holds the map and its figures', async (_description, changeStorage) => {
+  const storage = createFakeStorage();
+  await createRecordRepository({ storage }).saveMany('maps', createSampleMapRecords({ snapshotCount: 50 }));
+  changeStorage(storage);
+  const records = createRecordRepository({ storage });
+  await records.loadSummaries('maps', 1);
+  const { summaries } = records.getSummaryStore('maps').getState();
+  expect(summaries.filter(({ type }) => type !== 'snapshot')).toHaveLength(10);
+});

@@ -10,7 +10,7 @@ import { useAnnounce } from '../../../ui/useAnnouncement';
 import { arrangeFigures, filterByGeneration } from '../model/arrangeFigures';
 import { moveFigures } from '../model/mapRecords';
 import { planStep } from '../model/placement';
-import { useMapChildren } from '../useMapSummaries';
+import { useFigures } from '../useMapSummaries';
 
 /** Moves a stored figure within its generation, without dragging. Each step is saved at once. */
 export function PositionControl({ figure: { id, mapId, generation } }) {
@@ -18,7 +18,7 @@ export function PositionControl({ figure: { id, mapId, generation } }) {
   const { records } = useCore();
   const runStorageAction = useStorageAction();
   const announce = useAnnounce();
-  const { children: figures } = useMapChildren(mapId, 'figure');
+  const figures = useFigures(mapId);
   if (!figures.some((figure) => figure.id === id)) return null;
 
   function describePosition(moves = []) {

@@ -8,16 +8,16 @@ import { ChoiceRow, Row } from '../../../ui/Row';
 import { SectionTitle } from '../../../ui/SectionTitle';
 import { LEVEL_STYLES } from '../appearance';
 import { LevelStepper } from '../LevelStepper';
-import { useMapChildren } from '../useMapSummaries';
 import { OrdersChart } from './OrdersChart';
+import { useSnapshots } from './useSnapshots';
 
 export function HistoryScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
-  const source = useMapChildren(route.params.mapId, 'snapshot');
-  const snapshots = source.children;
   const [level, setLevel] = useState(route.params.level);
   const listRef = useRef(null);
+  const { list, chart } = useSnapshots(route.params.mapId, level);
+  const snapshots = list.items;
   // Null unless the user is choosing two snapshots to compare.
   const [selectedIds, setSelectedIds] = useState(null);
   const selectedSnapshots = selectedIds ? snapshots.filter(({ id }) => selectedIds.includes(id)) : [];
@@ -69,7 +69,7 @@ export function HistoryScreen({ navigation, route }) {
   ) : (
     <>
       <LevelStepper level={level} onChange={setLevel} />
-      <OrdersChart snapshots={snapshots.filter((snapshot) => snapshot.level === level)} />
+      <OrdersChart {...chart} />
       <SectionTitle
         title={t('family.history.listTitle')}
         action={snapshots.length > 1 && { label: t('family.history.compare'), onPress: startComparison }}
@@ -80,7 +80,7 @@ export function HistoryScreen({ navigation, route }) {
   return (
     <ListScreen
       title={t('family.history.title')}
-      source={source}
+      source={list}
       items={snapshots}
       listRef={listRef}
       renderRow={renderRow}

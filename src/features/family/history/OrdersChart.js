@@ -10,7 +10,7 @@ import { useTheme } from '../../../ui/theme';
 import { ORDER_STYLES } from '../appearance';
 import { ORDERS, RATINGS } from '../model/constants';
 
-const MAX_POINT_COUNT = 30;
+export const MAX_POINT_COUNT = 30;
 
 function LegendItem({ name, color, dashIntervals }) {
   const { colors } = useTheme();
@@ -36,7 +36,7 @@ function LegendItem({ name, color, dashIntervals }) {
 }
 
 /** The three orders across `snapshots` (summaries of one level, newest first). */
-export function OrdersChart({ snapshots }) {
+export function OrdersChart({ snapshots, isSettled }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const points = snapshots.slice(0, MAX_POINT_COUNT).reverse();
@@ -71,7 +71,7 @@ export function OrdersChart({ snapshots }) {
           </Inline>
         </>
       ) : (
-        <Text color="textSecondary">{t('family.history.chartEmpty')}</Text>
+        isSettled && <Text color="textSecondary">{t('family.history.chartEmpty')}</Text>
       )}
       {snapshots.length > MAX_POINT_COUNT && (
         <Footnote>{t('family.history.chartLatest', { limit: MAX_POINT_COUNT })}</Footnote>

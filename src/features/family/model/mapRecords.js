@@ -6,15 +6,16 @@ import { createSnapshot } from './reading';
 
 export const COLLECTION = 'maps';
 
-/** Returns the summaries of the figures or the snapshots of a map, newest first. */
-export const selectChildren = (summaries, mapId, type) =>
-  summaries.filter((summary) => summary.mapId === mapId && summary.type === type);
+/** Returns the summaries of the figures of a map, newest first. */
+export const selectFigures = (summaries, mapId) =>
+  summaries.filter((summary) => summary.mapId === mapId && summary.type === 'figure');
 
 /** Throws when the map is gone, so that no child is written without it. */
 async function listFigures(records, mapId) {
-  const summaries = await records.listSummaries(COLLECTION);
+  await records.loadSummaries(COLLECTION, 1);
+  const { summaries } = records.getSummaryStore(COLLECTION).getState();
   if (!summaries.some(({ id }) => id === mapId)) throw new RecordError('deleted', COLLECTION, mapId);
-  return selectChildren(summaries, mapId, 'figure');
+  return selectFigures(summaries, mapId);
 }
 
 /** `figureKey` outlives the record's id, which an undo replaces. */
