@@ -3,6 +3,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FILL } from '../ui/Stack';
 import { createThemedStyles } from '../ui/theme';
 import { RADII, SPACING } from '../ui/tokens';
 import { SheetContent } from './SheetContent';
@@ -97,7 +98,9 @@ function PresentedSheet({ isOpen, onClose, onDismissed, ...contentProps }) {
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
     >
-      <SheetContent isOpen={isOpen} onClose={onClose} {...contentProps} />
+      <View aria-hidden={!isOpen} style={FILL}>
+        <SheetContent isOpen={isOpen} onClose={onClose} {...contentProps} />
+      </View>
     </BottomSheetModal>
   );
 }

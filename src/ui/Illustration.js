@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { withOpacity } from './colors';
 import { Icon } from './Icon';
 import { createThemedStyles, useTheme } from './theme';
 import { RADII, SPACING } from './tokens';
@@ -30,6 +31,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomLeftRadius: RADII.xs,
   },
   sideBubble: { width: 52, height: 28, borderRadius: RADII.sm },
-  firstBubble: { marginTop: SPACING.sm, backgroundColor: colors.divider, borderBottomLeftRadius: RADII.xs },
+  firstBubble: {
+    marginTop: SPACING.sm,
+    backgroundColor: withOpacity(colors.primary, 0.24),
+    borderBottomLeftRadius: RADII.xs,
+  },
   lastBubble: { alignSelf: 'flex-end', marginBottom: SPACING.sm, borderBottomRightRadius: RADII.xs },
 }));

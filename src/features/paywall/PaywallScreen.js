@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Screen } from '../../components/Screen';
+import { useGoBack } from '../../components/useGoBack';
 import { useCore } from '../../core/CoreContext';
 import { useFormatters } from '../../core/i18n/useFormatters';
 import { Banner } from '../../ui/Banner';
@@ -86,11 +87,12 @@ function OfferScreen({ reason, entitlement, storeRequest: { pendingRequest, noti
 }
 
 /** `route.params.reason` chooses the headline; see `useRequirePremium`. */
-export function PaywallScreen({ navigation, route }) {
+export function PaywallScreen({ route }) {
+  const goBack = useGoBack();
   const { entitlement, isPremium } = useStore(useCore().subscription.store);
   const storeRequest = useStoreRequest();
   if (isPremium && !storeRequest.pendingRequest) {
-    return <SubscribedScreen entitlement={entitlement} onDone={() => navigation.goBack()} />;
+    return <SubscribedScreen entitlement={entitlement} onDone={goBack} />;
   }
   const reason = route.params?.reason ?? 'general';
   return <OfferScreen reason={reason} entitlement={entitlement} storeRequest={storeRequest} />;

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useExclusiveAction } from '../../components/useExclusiveAction';
+import { useGoBack } from '../../components/useGoBack';
 import { useCore } from '../../core/CoreContext';
 import { useToast } from '../../ui/Toast';
 
@@ -15,7 +15,7 @@ const NOTICES_WITHOUT_PREMIUM = { purchase: 'failed', restore: 'nothingToRestore
 export function useStoreRequest() {
   const { t } = useTranslation();
   const { subscription, lock, services } = useCore();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const showToast = useToast();
   const runExclusively = useExclusiveAction();
   const [state, setState] = useState({ pendingRequest: null, notice: null });
@@ -34,7 +34,7 @@ export function useStoreRequest() {
     setState({ pendingRequest: requestName, notice: null });
     const notice = await sendRequest(requestName);
     // The user may have closed the paywall during the request.
-    if (!notice && navigation.isFocused()) navigation.goBack();
+    if (!notice) goBack();
     else setState({ pendingRequest: null, notice });
     if (notice) return;
     services.haptics.play('success');

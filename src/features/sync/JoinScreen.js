@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Screen } from '../../components/Screen';
+import { useGoBack } from '../../components/useGoBack';
 import { useCore } from '../../core/CoreContext';
 import { normalizeSyncCode, parseSyncCode, SYNC_CODE_LENGTH } from '../../core/sync/syncCode';
 import { Banner } from '../../ui/Banner';
@@ -13,7 +14,8 @@ import { getErrorKey } from './errorMessages';
 import { useDeviceAuthentication } from './useDeviceAuthentication';
 import { useSyncCommand } from './useSyncCommand';
 
-export function JoinScreen({ navigation }) {
+export function JoinScreen() {
+  const goBack = useGoBack();
   const { t } = useTranslation();
   const { sync } = useCore();
   const [text, setText] = useState('');
@@ -45,7 +47,7 @@ export function JoinScreen({ navigation }) {
     runCommand(async () => {
       if (!(await authenticateUser())) return;
       await sync.joinGroup(code);
-      if (navigation.isFocused()) navigation.goBack();
+      goBack();
     });
   }
 

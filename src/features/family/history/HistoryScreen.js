@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListScreen } from '../../../components/ListScreen';
+import { useGoBack } from '../../../components/useGoBack';
 import { useFormatters } from '../../../core/i18n/useFormatters';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
@@ -12,6 +13,7 @@ import { OrdersChart } from './OrdersChart';
 import { useSnapshots } from './useSnapshots';
 
 export function HistoryScreen({ navigation, route }) {
+  const goBack = useGoBack();
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
   const [level, setLevel] = useState(route.params.level);
@@ -90,7 +92,7 @@ export function HistoryScreen({ navigation, route }) {
           icon="history"
           title={t('family.history.emptyTitle')}
           message={t('family.history.emptyMessage')}
-          action={{ label: t('family.history.emptyAction'), onPress: () => navigation.goBack() }}
+          action={{ label: t('family.history.emptyAction'), onPress: goBack }}
         />
       }
       footer={

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAiRequest } from '../../../components/ai/useAiRequest';
 import { useExclusiveAction } from '../../../components/useExclusiveAction';
+import { useGoBack } from '../../../components/useGoBack';
 import { useRequirePremium } from '../../../components/usePremium';
 import { useStorageAction } from '../../../components/useStorageAction';
 import { REFLECTION_NOTES_MAX_LENGTH } from '../../../core/ai/operations';
@@ -20,7 +20,7 @@ import { useFigureLimitToast } from '../useFigureLimitToast';
 export function useReading(mapId, level) {
   const { t } = useTranslation();
   const { records, drafts, services } = useCore();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const requirePremium = useRequirePremium();
   const runStorageAction = useStorageAction();
   const runExclusively = useExclusiveAction();
@@ -69,7 +69,7 @@ export function useReading(mapId, level) {
     if (!snapshot) return;
     services.haptics.play('success');
     showToast({ message: t('family.reading.saved') });
-    if (navigation.isFocused()) navigation.goBack();
+    goBack();
     drafts.remove(...Object.values(draftKeys));
   }
 

@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListScreen } from '../../../components/ListScreen';
 import { LoadError, RowsSkeleton } from '../../../components/LoadStates';
+import { useGoBack } from '../../../components/useGoBack';
 import { useSummariesUntil, useSummaryList } from '../../../components/useSummariesUntil';
 import { fromLocalDateKey } from '../../../core/utilities/localDate';
 import { EmptyState } from '../../../ui/EmptyState';
@@ -27,6 +28,7 @@ function LoadedPeriod({ periodName, todayKey }) {
 }
 
 export function ProgressScreen({ navigation }) {
+  const goBack = useGoBack();
   const { t } = useTranslation();
   const todayKey = useToday();
   const [periodName, setPeriodName] = useState('month');
@@ -66,7 +68,7 @@ export function ProgressScreen({ navigation }) {
           icon="chart"
           title={t('tools.progress.emptyTitle')}
           message={t('tools.progress.emptyMessage')}
-          action={{ label: t('tools.progress.emptyAction'), onPress: () => navigation.goBack() }}
+          action={{ label: t('tools.progress.emptyAction'), onPress: goBack }}
         />
       }
     />

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDuration } from '../../../components/describeSession';
 import { TOOL_KINDS } from '../../../components/toolKinds';
+import { useGoBack } from '../../../components/useGoBack';
 import { useStorageAction } from '../../../components/useStorageAction';
 import { useCore } from '../../../core/CoreContext';
 import { useRecord } from '../../../core/records/useRecord';
@@ -18,7 +18,7 @@ import { completeRun } from './saveRun';
 export function RunResult({ run, durationSec }) {
   const { t } = useTranslation();
   const core = useCore();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const runStorageAction = useStorageAction();
   const { record } = useRecord('sessions', run.id);
   const [hasFailed, setHasFailed] = useState(false);
@@ -41,7 +41,7 @@ export function RunResult({ run, durationSec }) {
     runStorageAction(() => core.records.update('sessions', run.id, { intensityAfter }));
 
   return (
-    <ToolScreen kind={kind} footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}>
+    <ToolScreen kind={kind} footer={<Button label={t('common.done')} onPress={goBack} />}>
       <EmptyState
         icon={TOOL_KINDS[kind].icon}
         color={TOOL_KINDS[kind].color}
