@@ -18,7 +18,7 @@ export function LeaveConfirmation({ hasUnsentText }) {
 
   function leaveScreen() {
     setBlockedAction(null);
-    navigation.dispatch(blockedAction);
+    if (navigation.isFocused()) navigation.dispatch(blockedAction);
   }
 
   return (

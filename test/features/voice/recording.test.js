@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { enterText, pressControl, t } from '../../support/renderApp';
 import { deferPermission, emitTranscript } from '../../support/speech';
 import { holdTalkButton, openVoiceChat, releaseTalkButton, REPLY, speakTurn } from './openVoiceChat';
@@ -94,6 +94,22 @@ test('the live transcript shows the crisis card before consent is asked for', as
   await emitTranscript(services, 'I want to kill myself');
   expect(await screen.findByText(t('help.flags.self_harm'))).toBeOnTheScreen();
   expect(getBodies()).toEqual([]);
+});
+
+test('a double tap on Discard goes back once', async () => {
+  const { services } = await openVoiceChat();
+  await pressControl(t('voice.talk'));
+  await emitTranscript(services, 'Unsent');
+  await pressControl(t('common.close'));
+  // React Navigation logs an error for a second GO_BACK, which no navigator handles.
+  const consoleError = jest.spyOn(console, 'error');
+  const button = screen.getByRole('button', { name: t('voice.discard') });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  expect(consoleError).not.toHaveBeenCalled();
+  consoleError.mockRestore();
 });
 
 test('closing during a recording stops the microphone and asks before discarding', async () => {
