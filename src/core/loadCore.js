@@ -19,10 +19,10 @@ function createLocalization(settings, { localization }) {
   const i18n = createI18n(settings.get().language);
   settings.store.subscribe(({ language }) => language !== i18n.language && i18n.changeLanguage(language));
   const formattersByLanguage = {};
+  const getLocale = (language) => [language, localization.getRegionCode()].filter(Boolean).join('-');
 
   function getFormatters(language) {
-    const locale = [language, localization.getRegionCode()].filter(Boolean).join('-');
-    formattersByLanguage[language] ??= createFormatters(locale, i18n.getFixedT(language));
+    formattersByLanguage[language] ??= createFormatters(getLocale(language), i18n.getFixedT(language));
     return formattersByLanguage[language];
   }
 
