@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla';
-import { MONTHLY_PLAN_ID } from './plans';
+import { DAY_MS, MONTHLY_PLAN_ID } from './plans';
 
 const INACTIVE_ENTITLEMENT = { active: false, productId: MONTHLY_PLAN_ID, expiresAt: null, inTrial: false };
 // setTimeout overflows at about 25 days, which is less than a monthly plan.
-const MAX_TIMER_DELAY_MS = 24 * 60 * 60 * 1000;
+const MAX_TIMER_DELAY_MS = DAY_MS;
 
 /** Keeps the Billing service's entitlement in a store, and ends premium at `expiresAt` without a restart. */
 export async function loadSubscription({ billing, appState }, closeSignal) {

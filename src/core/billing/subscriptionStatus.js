@@ -1,4 +1,4 @@
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS } from './plans';
 
 /** Returns `free` (the trial is unused), `trial`, `active` or `ended` for the subscription store's state. */
 export function getSubscriptionStatus({ entitlement, isPremium }) {
