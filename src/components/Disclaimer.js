@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-import { Row, RowGroup } from '../ui/Row';
+import { InfoRows } from './InfoRows';
 
 const POINTS = [
   { name: 'reflection', icon: 'leaf', color: 'low' },
@@ -10,18 +9,5 @@ const POINTS = [
 
 /** What Evensay is not. */
 export function Disclaimer() {
-  const { t } = useTranslation();
-  return (
-    <RowGroup>
-      {POINTS.map(({ name, icon, color }) => (
-        <Row
-          key={name}
-          icon={icon}
-          color={color}
-          title={t(`common.disclaimer.${name}.title`)}
-          subtitle={t(`common.disclaimer.${name}.message`)}
-        />
-      ))}
-    </RowGroup>
-  );
+  return <InfoRows keyPrefix="common.disclaimer" points={POINTS} />;
 }

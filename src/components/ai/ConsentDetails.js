@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../core/CoreContext';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Footnote } from '../../ui/Footnote';
-import { Row, RowGroup } from '../../ui/Row';
+import { InfoRows } from '../InfoRows';
 
 const POINTS = [
   { name: 'sent', icon: 'send' },
@@ -16,16 +16,7 @@ export function ConsentDetails() {
   const { aiProviderName } = useServices().config;
   return (
     <>
-      <RowGroup>
-        {POINTS.map(({ name, icon }) => (
-          <Row
-            key={name}
-            icon={icon}
-            title={t(`ai.consent.${name}.title`)}
-            subtitle={t(`ai.consent.${name}.message`, { provider: aiProviderName })}
-          />
-        ))}
-      </RowGroup>
+      <InfoRows keyPrefix="ai.consent" points={POINTS} values={{ provider: aiProviderName }} />
       <Footnote>{t('ai.consent.revocable')}</Footnote>
     </>
   );

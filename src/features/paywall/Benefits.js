@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-import { Row, RowGroup } from '../../ui/Row';
+import { InfoRows } from '../../components/InfoRows';
 
 const BENEFITS = [
   { name: 'ai', icon: 'sparkles', color: 'primary' },
@@ -10,17 +9,5 @@ const BENEFITS = [
 ];
 
 export function Benefits() {
-  const { t } = useTranslation();
-  return (
-    <RowGroup>
-      {BENEFITS.map(({ name, ...tileProps }) => (
-        <Row
-          key={name}
-          {...tileProps}
-          title={t(`paywall.benefits.${name}.title`)}
-          subtitle={t(`paywall.benefits.${name}.message`)}
-        />
-      ))}
-    </RowGroup>
-  );
+  return <InfoRows keyPrefix="paywall.benefits" points={BENEFITS} />;
 }

@@ -1,9 +1,9 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import { InfoRows } from '../../components/InfoRows';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../core/CoreContext';
 import { Intro } from '../../ui/Intro';
-import { Row, RowGroup } from '../../ui/Row';
 import { SectionTitle } from '../../ui/SectionTitle';
 
 const SECTIONS = [
@@ -25,17 +25,15 @@ export function PrivacyScreen() {
       {SECTIONS.map(({ name, color, iconsByPoint }) => (
         <Fragment key={name}>
           <SectionTitle title={t(`privacy.sections.${name}`)} />
-          <RowGroup>
-            {Object.entries(iconsByPoint).map(([pointName, icon]) => (
-              <Row
-                key={pointName}
-                icon={icon}
-                color={color}
-                title={t(`privacy.points.${pointName}.title`)}
-                subtitle={t(`privacy.points.${pointName}.message`, { provider: aiProviderName })}
-              />
-            ))}
-          </RowGroup>
+          <InfoRows
+            keyPrefix="privacy.points"
+            points={Object.entries(iconsByPoint).map(([pointName, icon]) => ({
+              name: pointName,
+              icon,
+              color,
+            }))}
+            values={{ provider: aiProviderName }}
+          />
         </Fragment>
       ))}
     </Screen>

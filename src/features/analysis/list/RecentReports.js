@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { InfoRows } from '../../../components/InfoRows';
 import { LoadError } from '../../../components/LoadStates';
 import { useSummaries } from '../../../core/records/useSummaries';
-import { Row, RowGroup } from '../../../ui/Row';
+import { RowGroup } from '../../../ui/Row';
 import { SectionTitle } from '../../../ui/SectionTitle';
 import { ReportRow } from './ReportRow';
 
@@ -25,16 +26,7 @@ export function RecentReports() {
     return (
       <>
         <SectionTitle title={t('analysis.steps.title')} />
-        <RowGroup>
-          {STEPS.map(({ name, icon }) => (
-            <Row
-              key={name}
-              icon={icon}
-              title={t(`analysis.steps.${name}.title`)}
-              subtitle={t(`analysis.steps.${name}.message`)}
-            />
-          ))}
-        </RowGroup>
+        <InfoRows keyPrefix="analysis.steps" points={STEPS} />
       </>
     );
   }
